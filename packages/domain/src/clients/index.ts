@@ -1,0 +1,3 @@
+export * from './matching';
+export * from './schemas';
+export * from './totals';

@@ -1,0 +1,91 @@
+import * as z from 'zod';
+import {
+  day,
+  email,
+  flag,
+  id,
+  instant,
+  orBlank,
+  queryFlag,
+  recordFields,
+  requiredText,
+  text,
+  TEXT_LIMITS,
+} from '../schemas/fields';
+import { feedQuery } from '../schemas/lists';
+
+export const clientFields = z.object({
+  firstName: requiredText(),
+  lastName: requiredText(),
+  company: orBlank(text()),
+  email: orBlank(email),
+  phone: orBlank(text(40).regex(/(\d\D*){4}/, 'Enter a phone number.')),
+  address: orBlank(text(TEXT_LIMITS.line)),
+  birthDate: orBlank(day),
+  licenceNumber: orBlank(text(40)),
+  licenceExpiry: orBlank(day),
+  notes: text(TEXT_LIMITS.notes),
+  /** The person's id on Getaround, or on the platform they were imported from. */
+  externalId: orBlank(text()),
+  archived: flag,
+});
+export type ClientFields = z.infer<typeof clientFields>;
+
+export const CLIENT_DEFAULTS = {
+  company: null,
+  email: null,
+  phone: null,
+  address: null,
+  birthDate: null,
+  licenceNumber: null,
+  licenceExpiry: null,
+  notes: '',
+  externalId: null,
+  archived: false,
+} satisfies Partial<ClientFields>;
+
+/** `doNotRent` sets the mark with its reason, or lifts it with null; the server adds the author and date. */
+export const clientPatchSchema = clientFields
+  .extend({ doNotRent: z.object({ reason: requiredText(TEXT_LIMITS.line) }).nullable() })
+  .partial();
+export type ClientPatch = z.infer<typeof clientPatchSchema>;
+
+export const newClientSchema = clientPatchSchema.extend({
+  id: id.optional(),
+  ...clientFields.pick({ firstName: true, lastName: true }).shape,
+});
+export type NewClient = z.infer<typeof newClientSchema>;
+
+export const clientTotalsSchema = z.object({
+  rentals: z.int(),
+  spent: z.number(),
+  spentExVat: z.number(),
+  upcoming: z.number(),
+  invoiced: z.number(),
+  paid: z.number(),
+  owed: z.number(),
+});
+export type ClientTotals = z.infer<typeof clientTotalsSchema>;
+
+export const doNotRentSchema = z.object({ reason: z.string(), by: z.string(), at: instant });
+export type DoNotRent = z.infer<typeof doNotRentSchema>;
+
+export const clientSchema = clientFields.extend({
+  ...recordFields,
+  totals: clientTotalsSchema,
+  /** Of any status. A client with none can be deleted. */
+  bookingCount: z.int(),
+  rentingNow: z.boolean(),
+  /** The start of the latest active or completed booking. */
+  lastRentalAt: instant.nullable(),
+  /** The plates of the vehicles they booked, as `compactKey` gives them, for searching offline. */
+  plateKeys: z.array(z.string()),
+  fromPlatform: z.boolean(),
+  doNotRent: doNotRentSchema.nullable(),
+  erased: z.boolean(),
+  createdAt: instant,
+});
+export type Client = z.infer<typeof clientSchema>;
+
+export const clientQuery = feedQuery.extend({ q: text().optional(), archived: queryFlag.optional() });
+export type ClientQuery = z.infer<typeof clientQuery>;
