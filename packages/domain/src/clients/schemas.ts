@@ -5,6 +5,7 @@ import {
   flag,
   id,
   instant,
+  oneOf,
   orBlank,
   queryFlag,
   recordFields,
@@ -12,7 +13,7 @@ import {
   text,
   TEXT_LIMITS,
 } from '../schemas/fields';
-import { feedQuery } from '../schemas/lists';
+import { feedOf, feedQuery } from '../schemas/lists';
 
 export const clientFields = z.object({
   firstName: requiredText(),
@@ -78,6 +79,8 @@ export const clientSchema = clientFields.extend({
   rentingNow: z.boolean(),
   /** The start of the latest active or completed booking. */
   lastRentalAt: instant.nullable(),
+  /** The end of the last unfinished booking, which the licence has to outlast. */
+  bookedUntil: instant.nullish(),
   /** The plates of the vehicles they booked, as `compactKey` gives them, for searching offline. */
   plateKeys: z.array(z.string()),
   fromPlatform: z.boolean(),
@@ -87,5 +90,35 @@ export const clientSchema = clientFields.extend({
 });
 export type Client = z.infer<typeof clientSchema>;
 
-export const clientQuery = feedQuery.extend({ q: text().optional(), archived: queryFlag.optional() });
+export const CLIENT_FILTERS = ['renting', 'owes', 'licence', 'doNotRent', 'platform', 'archived'] as const;
+export type ClientFilter = (typeof CLIENT_FILTERS)[number];
+
+export const CLIENT_SORTS = ['name', 'lastRental', 'spent'] as const;
+export type ClientSort = (typeof CLIENT_SORTS)[number];
+
+export const clientSearchSchema = z.object({
+  q: text(TEXT_LIMITS.line).optional(),
+  /** Adds archived clients; the `archived` filter gives them alone. */
+  archived: queryFlag.optional(),
+  filter: oneOf(CLIENT_FILTERS).optional(),
+  /** By name unless given. With `q`, it orders equally good matches. */
+  sort: oneOf(CLIENT_SORTS).optional(),
+});
+export type ClientSearch = z.infer<typeof clientSearchSchema>;
+
+export const clientQuery = feedQuery.extend(clientSearchSchema.shape);
 export type ClientQuery = z.infer<typeof clientQuery>;
+
+/** `total` counts the matches of all pages. It is absent with `updatedSince`. */
+export const clientListSchema = feedOf(clientSchema).extend({ total: z.int().optional() });
+export type ClientList = z.infer<typeof clientListSchema>;
+
+export const clientCountsSchema = z.object({
+  /** Clients who are not archived. */
+  all: z.int(),
+  filters: z.record(z.enum(CLIENT_FILTERS), z.int()),
+  /** What the clients under the `owes` filter owe together. */
+  owed: z.number(),
+  duplicates: z.int(),
+});
+export type ClientCounts = z.infer<typeof clientCountsSchema>;
