@@ -1,1 +1,7 @@
-export const GETAROUND = 'getaround';
+export * from './charges';
+export * from './connection';
+export * from './details';
+export * from './platforms';
+export * from './rental-files';
+export * from './reviews';
+export * from './sync-runs';
