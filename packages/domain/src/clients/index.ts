@@ -2,6 +2,7 @@ export * from './duplicates';
 export * from './listing';
 export * from './matching';
 export * from './merging';
+export * from './pairs';
 export * from './schemas';
 export * from './search';
 export * from './summary';

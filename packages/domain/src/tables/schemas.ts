@@ -5,9 +5,10 @@ const MEGABYTE = 1024 * 1024;
 
 export const TABLE_LIMITS = {
   bytes: 20 * MEGABYTE,
-  unpackedBytes: 100 * MEGABYTE,
+  unpackedBytes: 80 * MEGABYTE,
   rows: 100_000,
   columns: 256,
+  cells: 5_000_000,
 } as const;
 
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
