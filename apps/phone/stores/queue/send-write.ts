@@ -1,6 +1,6 @@
 import { asApiError, type ApiError } from '../../services/api-error';
 import type { Source } from '../cache/questions';
-import { TablesDraft, type AnyRecord } from '../records';
+import { TablesDraft, type Records } from '../records';
 import { followInspection } from './overlay';
 import type { Write } from './write';
 
@@ -26,7 +26,7 @@ export async function sendWrite(
   const { action, kind, recordId, body, idempotencyKey } = write;
   const path = action === 'create' ? `/${kind}` : `/${kind}/${recordId}`;
   try {
-    const record = await source.api<AnyRecord>(METHODS[action], path, { body, idempotencyKey });
+    const record = await source.api<Records[typeof kind]>(METHODS[action], path, { body, idempotencyKey });
     if (action !== 'delete') {
       assumeEffects(source, write, record.updatedAt);
       source.cache.keep(kind, [record]);
