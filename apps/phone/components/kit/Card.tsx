@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+interface Props {
+  children: ReactNode;
+  onPress?: () => void;
+  /** What a screen reader says for a pressable card; its text by default. */
+  label?: string;
+  className?: string;
+}
+
+export function Card({ children, onPress, label, className = '' }: Props) {
+  const look = `gap-3 rounded-card border border-line bg-card p-4 ${className}`;
+  if (!onPress) return <View className={look}>{children}</View>;
+  return (
+    <Pressable role="button" aria-label={label} onPress={onPress} className={`${look} active:bg-raised`}>
+      {children}
+    </Pressable>
+  );
+}

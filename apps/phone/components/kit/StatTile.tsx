@@ -1,0 +1,44 @@
+import { Pressable, View } from 'react-native';
+import type { Tone } from '@/theme/tones';
+import { FittedFigure } from './FittedFigure';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  value: string | number;
+  caption?: string;
+  icon?: IconName;
+  tone?: Tone;
+  onPress?: () => void;
+  /** For a tile that acts as a filter. */
+  selected?: boolean;
+}
+
+export function StatTile({ label, value, caption, icon, tone, onPress, selected }: Props) {
+  const look = `grow rounded-[20px] border p-3 ${selected ? 'border-primary bg-primary/10' : 'border-line bg-card'}`;
+  const spoken = [`${label}: ${value}`, caption].filter(Boolean).join(', ');
+  const content = (
+    <>
+      {icon && (
+        <View className="mb-2 flex-row items-center justify-between">
+          <IconTile icon={icon} tone={tone} small />
+          {onPress && <Icon name="chevron-forward" size={16} />}
+        </View>
+      )}
+      <FittedFigure value={String(value)} tone={icon ? undefined : tone} />
+      <Text variant="label">{label}</Text>
+      {caption ? <Text variant="caption">{caption}</Text> : null}
+    </>
+  );
+  return onPress ? (
+    <Pressable role="button" aria-label={spoken} onPress={onPress} className={`${look} active:bg-raised`}>
+      {content}
+    </Pressable>
+  ) : (
+    <View accessible role="group" aria-label={spoken} className={look}>
+      {content}
+    </View>
+  );
+}

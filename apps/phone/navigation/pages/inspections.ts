@@ -1,0 +1,9 @@
+import type { Pages } from '../subject';
+
+export type InspectionParams = {
+  Inspection: { bookingId: string; kind: 'checkout' | 'return'; unsavedId?: string };
+};
+
+export const inspectionPages: Pages<InspectionParams> = {
+  Inspection: { path: 'bookings/:bookingId/inspection/:kind' },
+};

@@ -1,0 +1,9 @@
+import type { Pages } from '../subject';
+
+export type TeamParams = {
+  Team: undefined;
+};
+
+export const teamPages: Pages<TeamParams> = {
+  Team: { path: 'team', ownerOnly: true },
+};
