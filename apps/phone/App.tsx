@@ -1,10 +1,13 @@
 import { KitProvider } from './components/kit/KitProvider';
-import { LoadingState } from './components/kit/LoadingState';
+import { FleetProvider } from './components/sync/FleetProvider';
+import { RootNavigator } from './navigation/RootNavigator';
 
 export function App() {
   return (
-    <KitProvider>
-      <LoadingState />
-    </KitProvider>
+    <FleetProvider>
+      <KitProvider>
+        <RootNavigator />
+      </KitProvider>
+    </FleetProvider>
   );
 }

@@ -9,6 +9,7 @@ export * from './platform';
 export * from './tables';
 export * from './time';
 export * from './typed-amount';
+export * from './vehicle-dates';
 export * from './schemas/accounts';
 export * from './schemas/bookings';
 export * from './schemas/business';

@@ -1,3 +1,8 @@
+import { BusinessSetupScreen } from '@/screens/auth/BusinessSetupScreen';
+import { JoinBusinessScreen } from '@/screens/auth/JoinBusinessScreen';
+import { ResetScreen } from '@/screens/auth/ResetScreen';
+import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { SignUpScreen } from '@/screens/auth/SignUpScreen';
 import type { Pages } from '../subject';
 
 export type AuthParams = {
@@ -7,9 +12,9 @@ export type AuthParams = {
 };
 
 export const authPages: Pages<AuthParams> = {
-  SignIn: { path: 'sign-in' },
-  SignUp: { path: 'sign-up' },
-  Reset: { path: 'reset' },
+  SignIn: { path: 'sign-in', screen: SignInScreen },
+  SignUp: { path: 'sign-up', screen: SignUpScreen },
+  Reset: { path: 'reset', screen: ResetScreen },
 };
 
 export type SetupParams = {
@@ -18,6 +23,6 @@ export type SetupParams = {
 };
 
 export const setupPages: Pages<SetupParams> = {
-  BusinessSetup: { path: 'setup' },
-  JoinBusiness: { path: 'join' },
+  BusinessSetup: { path: 'setup', screen: BusinessSetupScreen },
+  JoinBusiness: { path: 'join', screen: JoinBusinessScreen },
 };

@@ -1,3 +1,5 @@
+import { BusinessProfileScreen } from '@/screens/pages/business/BusinessProfileScreen';
+import { SettingsScreen } from '@/screens/tabs/SettingsScreen';
 import type { Pages, Tab } from '../subject';
 
 export type SettingsParams = {
@@ -5,11 +7,12 @@ export type SettingsParams = {
 };
 
 export const settingsPages: Pages<SettingsParams> = {
-  BusinessProfile: { path: 'business' },
+  BusinessProfile: { path: 'business', screen: BusinessProfileScreen },
 };
 
 export const settingsTab: Tab = {
   path: 'settings',
+  screen: SettingsScreen,
   icon: 'settings-outline',
   activeIcon: 'settings',
 };

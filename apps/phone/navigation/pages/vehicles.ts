@@ -1,3 +1,6 @@
+import { VehicleFormScreen } from '@/screens/pages/vehicles/VehicleFormScreen';
+import { VehicleScreen } from '@/screens/pages/vehicles/VehicleScreen';
+import { VehiclesScreen } from '@/screens/tabs/VehiclesScreen';
 import type { Pages, Tab } from '../subject';
 
 export type VehicleParams = {
@@ -6,12 +9,13 @@ export type VehicleParams = {
 };
 
 export const vehiclePages: Pages<VehicleParams> = {
-  Vehicle: { path: 'vehicles/:id' },
-  VehicleForm: { path: 'vehicle-form' },
+  Vehicle: { path: 'vehicles/:id', screen: VehicleScreen },
+  VehicleForm: { path: 'vehicle-form', screen: VehicleFormScreen },
 };
 
 export const vehiclesTab: Tab = {
   path: 'vehicles',
+  screen: VehiclesScreen,
   icon: 'car-sport-outline',
   activeIcon: 'car-sport',
 };

@@ -5,16 +5,20 @@ import { messageOf } from '../message-of';
 
 export type Form<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output>;
 
-const refusalSchema = z.object({ fields: z.record(z.string(), z.string()) });
+const refusalSchema = z.object({
+  fields: z.record(z.string(), z.string()).optional(),
+  code: z.string().optional(),
+});
 
 function showRefusal<Input extends FieldValues, Output>(form: Form<Input, Output>, error: unknown) {
-  const faults = Object.entries(refusalSchema.safeParse(error).data?.fields ?? {});
+  const { fields = {}, code } = refusalSchema.safeParse(error).data ?? {};
+  const faults = Object.entries(fields);
   const inForm = faults.filter(([name]) => get(form.getValues(), name) !== undefined);
   inForm.forEach(([name, message], index) =>
     form.setError(name as Path<Input>, { message }, { shouldFocus: index === 0 }),
   );
   if (inForm.length === 0 || inForm.length < faults.length)
-    form.setError('root', { message: messageOf(error) });
+    form.setError('root', { type: code, message: messageOf(error) });
 }
 
 /** Checks the form and runs `onSubmit`, once at a time. What it throws is shown at its `fields`, or as the form's error. */

@@ -1,0 +1,49 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccountMenu } from '@/components/account/AccountMenu';
+import { Icon } from '@/components/kit/Icon';
+import { TabHeader } from '@/components/kit/TabHeader';
+import { useBusiness } from '@/hooks/useBusiness';
+import { palette } from '@/theme/palette';
+import { HeaderBell } from './pages/platform';
+import { tabs } from './registry';
+
+const Tabs = createBottomTabNavigator();
+const BAR_HEIGHT = 62;
+
+export function TabNavigator() {
+  const business = useBusiness();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        tabBarActiveTintColor: palette.primary,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontSize: 11, lineHeight: 15, fontWeight: '700', marginHorizontal: -4 },
+        tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 4 },
+      }}
+    >
+      {tabs.map(({ name, screen, icon, activeIcon, wide }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={screen}
+          options={{
+            tabBarAccessibilityLabel: name,
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? activeIcon : icon} size={23} color={color} />
+            ),
+            header: () => (
+              <TabHeader title={name} caption={business.name} wide={wide}>
+                {HeaderBell && <HeaderBell />}
+                <AccountMenu />
+              </TabHeader>
+            ),
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}
