@@ -34,3 +34,15 @@ export function timeCovered(periods: readonly Period[], window: Period): number 
   }
   return covered;
 }
+
+/** The most periods that cover any one moment. */
+export function mostAtOnce(periods: readonly Period[]): number {
+  const edges = periods.flatMap(({ start, end }) => [
+    { at: start, step: 1 },
+    { at: end, step: -1 },
+  ]);
+  let open = 0;
+  return edges
+    .sort((a, b) => a.at - b.at || a.step - b.step)
+    .reduce((most, { step }) => Math.max(most, (open += step)), 0);
+}

@@ -1,0 +1,134 @@
+import {
+  fromBasisPoints,
+  fromCents,
+  fullName,
+  toIso,
+  type Booking,
+  type BookingQuery,
+  type Feed,
+  type InvoiceStatus,
+  type Period,
+} from '@fleet/domain';
+import { sql, type SqlBool } from 'kysely';
+import { resolveClient } from '../clients/queries';
+import { readInBatches } from '../db/batches';
+import { readFeed } from '../db/paging';
+import type { Scope } from '../db/scope';
+import { notFound } from '../errors';
+import type { BookingRow } from './tables';
+
+export const periodOfRow = ({ startAt, endAt }: Pick<BookingRow, 'startAt' | 'endAt'>): Period => ({
+  start: startAt,
+  end: endAt,
+});
+
+// The bound on the start lets an index find them without reading all that came before.
+const endingAfter = (scope: Scope, instant: number) =>
+  sql<SqlBool>`bookings."startAt" > ${instant - scope.business.longestBookingMs} and bookings."endAt" > ${instant}`;
+
+/** The condition that a booking overlaps a period. */
+export const overlapping = (scope: Scope, { start, end }: Period) =>
+  sql<SqlBool>`${endingAfter(scope, start)} and bookings."startAt" < ${end}`;
+
+/** A vehicle's uncancelled bookings that overlap a period. */
+export const bookingsHolding = (scope: Scope, vehicleId: string, period: Period) =>
+  scope
+    .from('bookings')
+    .select(['id', 'startAt', 'endAt', 'conflictsWith'])
+    .where('vehicleId', '=', vehicleId)
+    .where(overlapping(scope, period))
+    .where('status', '!=', 'cancelled')
+    .execute();
+
+interface ShownRow extends BookingRow {
+  firstName: string | null;
+  lastName: string | null;
+  invoiceNumber: string | null;
+  invoiceStatus: InvoiceStatus | null;
+}
+
+// Left joins keep the bookings as the table that drives the query.
+const shownBookings = (scope: Scope) =>
+  scope
+    .from('bookings')
+    .leftJoin('clients', (join) =>
+      join.on(
+        sql<SqlBool>`clients."businessId" = bookings."businessId" and clients.id = bookings."clientId"`,
+      ),
+    )
+    .leftJoin('invoices', (join) =>
+      join.on(sql<SqlBool>`invoices."businessId" = bookings."businessId" and invoices.id = "invoiceId"`),
+    )
+    .selectAll('bookings')
+    .select([
+      'clients.firstName',
+      'clients.lastName',
+      'invoices.number as invoiceNumber',
+      'invoices.status as invoiceStatus',
+    ]);
+
+const presentBooking = (row: ShownRow): Booking => ({
+  id: row.id,
+  businessId: row.businessId,
+  vehicleId: row.vehicleId,
+  clientId: row.clientId,
+  clientName: fullName({ firstName: row.firstName ?? '', lastName: row.lastName ?? '' }),
+  start: toIso(row.startAt),
+  end: toIso(row.endAt),
+  status: row.status,
+  source: row.platform ? 'platform' : 'manual',
+  platform: row.platform,
+  externalId: row.externalId,
+  priceExVat: fromCents(row.priceCents),
+  vatRate: fromBasisPoints(row.vatBp),
+  vat: fromCents(row.vatCents),
+  totalIncVat: fromCents(row.priceCents + row.vatCents),
+  deposit: fromCents(row.depositCents),
+  startMileage: row.startMileage,
+  endMileage: row.endMileage,
+  notes: row.notes,
+  conflictsWith: row.conflictsWith?.split(' ') ?? [],
+  invoice:
+    row.invoiceId && row.invoiceNumber && row.invoiceStatus
+      ? { id: row.invoiceId, number: row.invoiceNumber, status: row.invoiceStatus }
+      : null,
+  damageCount: row.damageCount,
+  updatedAt: toIso(row.updatedAt),
+});
+
+export async function readBookings(scope: Scope, ids: readonly string[]): Promise<Booking[]> {
+  const rows = await readInBatches(ids, (batch) =>
+    shownBookings(scope).where('bookings.id', 'in', batch).execute(),
+  );
+  return rows.sort((a, b) => a.startAt - b.startAt).map(presentBooking);
+}
+
+export async function readBooking(scope: Scope, id: string): Promise<Booking> {
+  const [booking] = await readBookings(scope, [id]);
+  if (!booking) throw notFound('booking');
+  return booking;
+}
+
+export async function listBookings(scope: Scope, query: BookingQuery): Promise<Feed<Booking>> {
+  const { from, to, vehicleId, status, source, inConflict } = query;
+  const client = query.clientId ? await resolveClient(scope, query.clientId) : null;
+  if (vehicleId) await scope.get('vehicles', vehicleId);
+
+  return readFeed(scope, query, {
+    feed: 'bookings',
+    all: () => shownBookings(scope),
+    filter: (all) => {
+      let found = all;
+      if (from) found = found.where(endingAfter(scope, Date.parse(from)));
+      if (to) found = found.where('startAt', '<', Date.parse(to));
+      if (client) found = found.where('bookings.clientId', '=', client.id);
+      if (vehicleId) found = found.where('vehicleId', '=', vehicleId);
+      if (status) found = found.where('bookings.status', 'in', [...new Set(status)]);
+      if (source) found = found.where('platform', source === 'manual' ? 'is' : 'is not', null);
+      if (inConflict !== undefined) found = found.where('conflictsWith', inConflict ? 'is not' : 'is', null);
+      return found;
+    },
+    order: { by: ['startAt', 'bookings.id'], descending: query.order !== 'oldest' },
+    present: presentBooking,
+  });
+}

@@ -1,0 +1,95 @@
+import {
+  fold,
+  fromCents,
+  identifierKeys,
+  nameKey,
+  normalisePhone,
+  toIso,
+  type Client,
+  type ClientFields,
+  type DoNotRent,
+} from '@fleet/domain';
+import { toFlag, type Unscoped } from '../db/columns';
+import type { Scope } from '../db/scope';
+import type { ClientRow, ClientTotalsColumns } from './tables';
+
+const NO_TOTALS: ClientTotalsColumns = {
+  bookingCount: 0,
+  rentals: 0,
+  activeCount: 0,
+  platformCount: 0,
+  lastRentalAt: 0,
+  plateKeys: '',
+  spentCents: 0,
+  spentExVatCents: 0,
+  upcomingCents: 0,
+  paidCents: 0,
+  owedCents: 0,
+};
+
+export const clientFieldsOf = (row: ClientRow): ClientFields => ({
+  firstName: row.firstName,
+  lastName: row.lastName,
+  company: row.company,
+  email: row.email,
+  phone: row.phone,
+  address: row.address,
+  birthDate: row.birthDate,
+  licenceNumber: row.licenceNumber,
+  licenceExpiry: row.licenceExpiry,
+  notes: row.notes,
+  externalId: row.externalId,
+  archived: row.archived === 1,
+});
+
+export const presentClient = (row: ClientRow): Client => ({
+  id: row.id,
+  businessId: row.businessId,
+  ...clientFieldsOf(row),
+  totals: {
+    rentals: row.rentals,
+    spent: fromCents(row.spentCents),
+    spentExVat: fromCents(row.spentExVatCents),
+    upcoming: fromCents(row.upcomingCents),
+    invoiced: fromCents(row.paidCents + row.owedCents),
+    paid: fromCents(row.paidCents),
+    owed: fromCents(row.owedCents),
+  },
+  bookingCount: row.bookingCount,
+  rentingNow: row.activeCount > 0,
+  lastRentalAt: row.rentals > 0 ? toIso(row.lastRentalAt) : null,
+  plateKeys: row.plateKeys ? row.plateKeys.split(' ') : [],
+  fromPlatform: row.platformCount > 0 || row.externalId !== null,
+  doNotRent: row.doNotRent ? (JSON.parse(row.doNotRent) as DoNotRent) : null,
+  erased: row.erased === 1,
+  createdAt: toIso(row.createdAt),
+  updatedAt: toIso(row.updatedAt),
+});
+
+/** The columns for a client's fields, with the keys for sorting, searching and matching. */
+export function clientColumns(scope: Scope, given: ClientFields) {
+  const fields = { ...given, phone: given.phone && normalisePhone(given.phone, scope.business.country) };
+  const keys = identifierKeys(fields);
+  return {
+    ...fields,
+    archived: toFlag(fields.archived),
+    sortName: fold(`${fields.lastName} ${fields.firstName}`),
+    searchText: fold(
+      [fields.firstName, fields.lastName, fields.company, keys.email, keys.phone, keys.licence].join(' '),
+    ),
+    nameKey: nameKey(fields),
+    licenceKey: keys.licence,
+    phoneKey: keys.phone,
+    emailKey: keys.email,
+  };
+}
+
+export const newClientRow = (scope: Scope, id: string, fields: ClientFields): Unscoped<ClientRow> => ({
+  id,
+  ...clientColumns(scope, fields),
+  ...NO_TOTALS,
+  doNotRent: null,
+  erased: 0,
+  mergedIntoId: null,
+  createdAt: scope.now,
+});

@@ -1,0 +1,83 @@
+import { sql, type Kysely } from 'kysely';
+import { notFound } from '../errors';
+import { migrate, type Engine } from './migrate';
+import { kyselyOnPostgres } from './postgres';
+import type { Tables } from './schema';
+import { Scope, Write, type Actor } from './scope';
+import { fixQueryPlans, IN_MEMORY, kyselyOnSqlite, openSqlite } from './sqlite';
+
+export type Connection = Kysely<Tables>;
+
+export class Database {
+  constructor(
+    readonly engine: Engine,
+    /** For tables that belong to no business. Never use either inside a `write`. */
+    readonly reader: Connection,
+    readonly writer: Connection,
+    readonly now: () => number,
+  ) {}
+
+  async read(businessId: string): Promise<Scope> {
+    const business = await this.reader
+      .selectFrom('businesses')
+      .selectAll()
+      .where('id', '=', businessId)
+      .executeTakeFirst();
+    if (!business) throw notFound('business');
+    return new Scope(this.reader, business, this.now(), null);
+  }
+
+  /**
+   * The one write transaction. Advancing the business's clock locks it against every other writer,
+   * and gives the `updatedAt` of all that changes. Never wait on the network inside it.
+   */
+  write<Result>(
+    businessId: string,
+    work: (tx: Write) => Promise<Result>,
+    actor: Actor | null = null,
+  ): Promise<Result> {
+    return this.writer.transaction().execute(async (transaction) => {
+      const now = this.now();
+      const business = await transaction
+        .updateTable('businesses')
+        .set({ clock: sql`case when clock < ${now} then ${now} else clock + 1 end` })
+        .where('id', '=', businessId)
+        .returningAll()
+        .executeTakeFirst();
+      if (!business) throw notFound('business');
+      return work(new Write(transaction, business, now, actor));
+    });
+  }
+
+  async close(): Promise<void> {
+    await this.reader.destroy();
+    await this.writer.destroy();
+  }
+}
+
+async function migrateOrClose(writer: Connection, engine: Engine, beforeUpgrade?: () => Promise<unknown>) {
+  try {
+    await migrate(writer, engine, beforeUpgrade);
+  } catch (error) {
+    await writer.destroy();
+    throw error;
+  }
+}
+
+export async function openPostgresDatabase(url: string, now: () => number): Promise<Database> {
+  const writer = await kyselyOnPostgres(url);
+  await migrateOrClose(writer, 'postgres');
+  return new Database('postgres', await kyselyOnPostgres(url), writer, now);
+}
+
+export async function openSqliteDatabase(path: string, now: () => number): Promise<Database> {
+  const connection = openSqlite(path);
+  const writer = kyselyOnSqlite(connection);
+  await migrateOrClose(writer, 'sqlite', async () => {
+    const copy = `${path}.before-upgrade-${now()}`;
+    openSqlite(copy).close();
+    await connection.backup(copy);
+  });
+  fixQueryPlans(connection);
+  return new Database('sqlite', path === IN_MEMORY ? writer : kyselyOnSqlite(openSqlite(path)), writer, now);
+}
