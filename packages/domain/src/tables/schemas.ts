@@ -5,7 +5,7 @@ const MEGABYTE = 1024 * 1024;
 
 export const TABLE_LIMITS = {
   bytes: 20 * MEGABYTE,
-  unpackedBytes: 80 * MEGABYTE,
+  unpackedBytes: 64 * MEGABYTE,
   rows: 100_000,
   columns: 256,
   cells: 5_000_000,
