@@ -4,6 +4,7 @@ import { bookingRoutes } from './bookings/routes';
 import { businessRoutes } from './business/routes';
 import { teamRoutes } from './business/team-routes';
 import { clientRoutes } from './clients/routes';
+import { financeRoutes } from './finance/routes';
 import type { Api } from './http/api';
 import { inspectionRoutes } from './inspections/routes';
 import { invoiceRoutes } from './invoices/routes';
@@ -19,6 +20,7 @@ const SUBJECTS = [
   bookingRoutes,
   inspectionRoutes,
   invoiceRoutes,
+  financeRoutes,
   platformRoutes,
 ];
 

@@ -8,6 +8,7 @@ import {
 } from '@fleet/domain';
 import type { Api } from '../http/api';
 import { issueInvoice, setInvoiceStatus } from './invoices';
+import { invoicePdf } from './pdf';
 import { listInvoices, readInvoice, summariseInvoices } from './queries';
 
 export function invoiceRoutes(api: Api): void {
@@ -48,5 +49,11 @@ export function invoiceRoutes(api: Api): void {
     response: invoiceSchema,
     write: (tx, { params, body }) => setInvoiceStatus(tx, params.id, body.status),
     answer: readInvoice,
+  });
+  api.read({
+    url: '/invoices/:id/pdf',
+    summary: 'The invoice as a PDF',
+    response: 'application/pdf',
+    run: (scope, { params }) => invoicePdf(scope, api.services.files, params.id),
   });
 }
