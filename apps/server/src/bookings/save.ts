@@ -27,6 +27,7 @@ const changesTotals = changesAny([
   'vehicleId',
   'status',
   'startAt',
+  'endAt',
   'priceCents',
   'vatBp',
   'platform',

@@ -10,8 +10,16 @@ import {
 import { retypeExternalId } from '../db/external-ids';
 import type { Write } from '../db/scope';
 import { forbiddenByRule } from '../errors';
+import { familyOf } from './merge-queries';
 import { resolveClient } from './queries';
-import { clientColumns, clientFieldsOf, newClientRow } from './rows';
+import { clientColumns, clientFieldsOf, newClientRow, presentClient } from './rows';
+import type { ClientRow } from './tables';
+
+/** An edit that was queued before an erasure must not bring the details back. */
+export function refuseErased(client: ClientRow): void {
+  if (client.erased)
+    throw forbiddenByRule('client_erased', 'This client was erased, and can no longer be changed.');
+}
 
 function markColumn(tx: Write, mark: ClientPatch['doNotRent']): { doNotRent?: string | null } {
   if (!mark) return mark === null ? { doNotRent: null } : {};
@@ -32,8 +40,11 @@ export async function addClient(
 
 export async function editClient(tx: Write, id: string, { doNotRent, ...patch }: ClientPatch): Promise<void> {
   const before = await resolveClient(tx, id);
+  refuseErased(before);
   const columns = clientColumns(tx, { ...clientFieldsOf(before), ...patch });
-  await tx.patch('clients', before.id, { ...columns, ...markColumn(tx, doNotRent) });
+  // A form may send the mark back as it was, which keeps its author and date.
+  const sameMark = doNotRent?.reason === presentClient(before).doNotRent?.reason;
+  await tx.patch('clients', before.id, { ...columns, ...(!sameMark && markColumn(tx, doNotRent)) });
   await retypeExternalId(tx, 'clientExternalIds', before.id, {
     before: before.externalId,
     after: columns.externalId,
@@ -57,5 +68,5 @@ export async function deleteClient(tx: Write, id: string): Promise<void> {
       `This client has ${invoice ? 'invoices' : 'bookings'}, so they can only be archived.`,
     );
   }
-  await tx.remove('clients', [client.id]);
+  await tx.remove('clients', await familyOf(tx, client.id));
 }

@@ -1,7 +1,6 @@
-import { searchWords, type Client, type ClientQuery, type Feed } from '@fleet/domain';
+import type { Client, Feed, FeedQuery } from '@fleet/domain';
 import { readFeed } from '../db/paging';
 import type { Scope } from '../db/scope';
-import { holdsWord } from '../db/text-search';
 import { presentClient } from './rows';
 import type { ClientRow } from './tables';
 
@@ -14,15 +13,20 @@ export async function resolveClient(scope: Scope, id: string): Promise<ClientRow
 export const readClient = async (scope: Scope, id: string): Promise<Client> =>
   presentClient(await resolveClient(scope, id));
 
-export const listClients = (scope: Scope, query: ClientQuery): Promise<Feed<Client>> =>
+/** In the order given. One that has just been deleted or merged is left out. */
+export async function readClients(scope: Scope, ids: readonly string[]): Promise<Client[]> {
+  const rows = new Map((await scope.findAll('clients', ids)).map((row) => [row.id, row]));
+  return ids.flatMap((id) => {
+    const row = rows.get(id);
+    return row && !row.mergedIntoId ? [presentClient(row)] : [];
+  });
+}
+
+export const clientChanges = (scope: Scope, query: FeedQuery): Promise<Feed<Client>> =>
   readFeed(scope, query, {
     feed: 'clients',
     all: () => scope.from('clients').selectAll().where('mergedIntoId', 'is', null),
-    filter: (all) =>
-      searchWords(query.q ?? '').reduce(
-        (found, word) => found.where(holdsWord('searchText', word)),
-        query.archived ? all : all.where('archived', '=', 0),
-      ),
-    order: { by: ['sortName', 'id'] },
+    filter: (all) => all,
+    order: { by: ['id'] },
     present: presentClient,
   });

@@ -1,8 +1,6 @@
 import {
-  fold,
   fromCents,
   identifierKeys,
-  nameKey,
   normalisePhone,
   toIso,
   type Client,
@@ -19,6 +17,7 @@ const NO_TOTALS: ClientTotalsColumns = {
   activeCount: 0,
   platformCount: 0,
   lastRentalAt: 0,
+  bookedUntil: null,
   plateKeys: '',
   spentCents: 0,
   spentExVatCents: 0,
@@ -58,6 +57,7 @@ export const presentClient = (row: ClientRow): Client => ({
   bookingCount: row.bookingCount,
   rentingNow: row.activeCount > 0,
   lastRentalAt: row.rentals > 0 ? toIso(row.lastRentalAt) : null,
+  bookedUntil: row.bookedUntil === null ? null : toIso(row.bookedUntil),
   plateKeys: row.plateKeys ? row.plateKeys.split(' ') : [],
   fromPlatform: row.platformCount > 0 || row.externalId !== null,
   doNotRent: row.doNotRent ? (JSON.parse(row.doNotRent) as DoNotRent) : null,
@@ -66,18 +66,13 @@ export const presentClient = (row: ClientRow): Client => ({
   updatedAt: toIso(row.updatedAt),
 });
 
-/** The columns for a client's fields, with the keys for sorting, searching and matching. */
+/** The columns for a client's fields, with the keys for matching. */
 export function clientColumns(scope: Scope, given: ClientFields) {
   const fields = { ...given, phone: given.phone && normalisePhone(given.phone, scope.business.country) };
   const keys = identifierKeys(fields);
   return {
     ...fields,
     archived: toFlag(fields.archived),
-    sortName: fold(`${fields.lastName} ${fields.firstName}`),
-    searchText: fold(
-      [fields.firstName, fields.lastName, fields.company, keys.email, keys.phone, keys.licence].join(' '),
-    ),
-    nameKey: nameKey(fields),
     licenceKey: keys.licence,
     phoneKey: keys.phone,
     emailKey: keys.email,

@@ -1,4 +1,4 @@
-import { EARNING_STATUSES, UPCOMING_STATUSES } from '@fleet/domain';
+import { EARNING_STATUSES, UNFINISHED_STATUSES, UPCOMING_STATUSES } from '@fleet/domain';
 import { sql } from 'kysely';
 import { inBatches } from '../db/batches';
 import type { Write } from '../db/scope';
@@ -11,9 +11,10 @@ const ownRows = (table: string) =>
 
 // Restates `clientTotals` of the domain package; a property test holds the two together.
 const TOTALS = sql.raw(`
-  ("bookingCount", rentals, "activeCount", "platformCount", "lastRentalAt", "spentCents", "spentExVatCents", "upcomingCents") = (
+  ("bookingCount", rentals, "activeCount", "platformCount", "lastRentalAt", "bookedUntil",
+    "spentCents", "spentExVatCents", "upcomingCents") = (
     select count(*), count(*) ${whereStatus(EARNING_STATUSES)}, count(*) ${whereStatus(['active'])}, count(platform),
-      coalesce(max("startAt") ${whereStatus(EARNING_STATUSES)}, 0),
+      coalesce(max("startAt") ${whereStatus(EARNING_STATUSES)}, 0), max("endAt") ${whereStatus(UNFINISHED_STATUSES)},
       ${sum('"priceCents" + "vatCents"', EARNING_STATUSES)},
       ${sum('"priceCents"', EARNING_STATUSES)},
       ${sum('"priceCents" + "vatCents"', UPCOMING_STATUSES)}

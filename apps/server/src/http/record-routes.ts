@@ -8,6 +8,8 @@ interface RecordWork<Item, Query, New, Patch, Removed> {
   noun: string;
   schemas: {
     record: z.ZodType<Item>;
+    /** For a list that gives more than a feed does. */
+    list?: z.ZodType<Feed<Item>>;
     query: z.ZodType<Query>;
     create: z.ZodType<New>;
     patch: z.ZodType<Patch>;
@@ -35,7 +37,7 @@ export function recordRoutes<Item, Query, New, Patch, Removed>(
     url: `/${feed}`,
     summary: `List ${feed}, or follow their changes with updatedSince`,
     query: schemas.query,
-    response: feedOf(response),
+    response: schemas.list ?? feedOf(response),
     run: (scope, { query }) => work.list(scope, query),
   });
   api.read({

@@ -1,0 +1,67 @@
+import { clientFields, fullName, normalisePhone, type ClientFields } from '@fleet/domain';
+import { readInBatches } from '../../db/batches';
+import { CellProblem, nameInRow, type Table, type TableRow } from '../../tables';
+import { CLIENT_COLUMNS, type ClientColumn } from './columns';
+
+export type Person = Omit<ClientFields, 'externalId' | 'archived'>;
+export type PersonLine = { line: number; name: string } & ({ person: Person } | { problem: string });
+
+const personSchema = clientFields.omit({ externalId: true, archived: true });
+const MOST_NAME_SHOWN = 120;
+const ROUNDED_BY_EXCEL = /^\d([.,]\d+)?E\+\d+$/i;
+
+function identifierIn(row: TableRow<ClientColumn>, key: 'phone' | 'licenceNumber'): string | null {
+  const text = row.text(key);
+  if (!text || !ROUNDED_BY_EXCEL.test(text)) return text;
+  throw row.problem(key, 'was shortened by the spreadsheet. Format the column as text and type it again.');
+}
+
+function addressIn(row: TableRow<ClientColumn>): string {
+  const town = [row.text('postcode'), row.text('city')].filter(Boolean).join(' ');
+  return [row.text('address'), town].filter(Boolean).join(', ');
+}
+
+const oneLine = (text: string) => text.replace(/\s+/g, ' ');
+
+function personIn(
+  row: TableRow<ClientColumn>,
+  name: Pick<Person, 'firstName' | 'lastName'>,
+  country: string,
+): Person {
+  if (!name.firstName || !name.lastName) {
+    throw new CellProblem(
+      `The ${name.firstName ? 'last' : name.lastName ? 'first' : 'whole'} name is missing.`,
+    );
+  }
+  const { data, error } = personSchema.safeParse({
+    firstName: oneLine(name.firstName),
+    lastName: oneLine(name.lastName),
+    company: row.text('company'),
+    email: row.text('email'),
+    phone: identifierIn(row, 'phone'),
+    address: addressIn(row),
+    birthDate: row.day('birthDate'),
+    licenceNumber: identifierIn(row, 'licenceNumber'),
+    licenceExpiry: row.day('licenceExpiry'),
+    notes: row.text('notes') ?? '',
+  });
+  if (data) return { ...data, phone: data.phone && normalisePhone(data.phone, country) };
+  const [issue] = error.issues;
+  const key = CLIENT_COLUMNS.find((column) => column.key === issue?.path[0])?.key ?? 'lastName';
+  throw row.problem(key, `cannot be used. ${issue?.message}`);
+}
+
+/** Each row as a client that the form would accept, or with the reason why not. */
+export function readPeople(table: Table<ClientColumn>, country: string): Promise<PersonLine[]> {
+  function readLine(row: TableRow<ClientColumn>): PersonLine {
+    const name = nameInRow(row, table.headingOf('fullName'));
+    const [line, shown] = [row.line, oneLine(fullName(name).slice(0, MOST_NAME_SHOWN))];
+    try {
+      return { line, name: shown, person: personIn(row, name, country) };
+    } catch (error) {
+      if (error instanceof CellProblem) return { line, name: shown, problem: error.message };
+      throw error;
+    }
+  }
+  return readInBatches(table.rows, async (rows) => rows.map(readLine));
+}
