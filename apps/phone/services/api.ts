@@ -76,8 +76,9 @@ export function createApi({ server, token, adapter, onUnauthorized, onOutcome }:
     (error: unknown) => {
       if (!isAxiosError(error)) throw error;
       onOutcome?.(Boolean(error.response));
-      if (error.response?.status === 401) onUnauthorized?.();
-      throw error.response ? errorOf(error.response) : unreachableError();
+      const failure = error.response ? errorOf(error.response) : unreachableError();
+      if (failure.status === 401 && failure.code !== 'wrong_credentials') onUnauthorized?.();
+      throw failure;
     },
   );
 

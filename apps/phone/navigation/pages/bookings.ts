@@ -1,3 +1,6 @@
+import { BookingFormScreen } from '@/screens/pages/bookings/BookingFormScreen';
+import { BookingScreen } from '@/screens/pages/bookings/BookingScreen';
+import { CalendarScreen } from '@/screens/tabs/CalendarScreen';
 import type { Pages, Tab } from '../subject';
 
 export type BookingParams = {
@@ -7,8 +10,8 @@ export type BookingParams = {
 };
 
 export const bookingPages: Pages<BookingParams> = {
-  Booking: { path: 'bookings/:id' },
-  BookingForm: { path: 'booking-form' },
+  Booking: { path: 'bookings/:id', screen: BookingScreen },
+  BookingForm: { path: 'booking-form', screen: BookingFormScreen },
 };
 
 export const calendarTab: Tab = {
@@ -16,4 +19,5 @@ export const calendarTab: Tab = {
   icon: 'calendar-outline',
   activeIcon: 'calendar',
   wide: true,
+  screen: CalendarScreen,
 };

@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { NotSavedScreen } from '@/screens/pages/sync/NotSavedScreen';
 import type { Pages } from '../subject';
 
 export type SyncParams = {
@@ -6,8 +8,8 @@ export type SyncParams = {
 };
 
 export const syncPages: Pages<SyncParams> = {
-  NotSaved: { path: 'not-saved' },
+  NotSaved: { path: 'not-saved', screen: NotSavedScreen },
 };
 
 /** Shown under the header of whichever screen is in front. */
-export const Banner: ComponentType | null = null;
+export const Banner: ComponentType | null = SyncBanner;

@@ -84,8 +84,8 @@ function wholeRead(source: Source, kind: Kind, query: Query): Read {
 
 export const vehiclesRead = (source: Source): Read => wholeRead(source, 'vehicles', { archived: true });
 
-export const bookingsRead = (source: Source, { start, end }: Period, vehicleId?: string): Read =>
-  wholeRead(source, 'bookings', { from: toIso(start), to: toIso(end), vehicleId });
+export const bookingsRead = (source: Source, { start, end }: Period): Read =>
+  wholeRead(source, 'bookings', { from: toIso(start), to: toIso(end) });
 
 /** Active bookings, which hold their vehicle however long ago they should have ended. */
 export const activeBookingsRead = (source: Source): Read =>

@@ -1,0 +1,37 @@
+import { useMemo, useState } from 'react';
+import { Animated, Platform } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+
+const FAR_ENOUGH = 60;
+const FAST_ENOUGH = 500;
+/** The next period comes in from this far to the side. */
+const ENTRY = 80;
+
+/** A sideways swipe that steps to the next or previous period, and the style that follows the finger. */
+export function useSwipe(onStep: (steps: 1 | -1) => void) {
+  const [offset] = useState(() => new Animated.Value(0));
+  const slide = useMemo(() => ({ transform: [{ translateX: offset }] }), [offset]);
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId('calendar-swipe')
+        .runOnJS(true)
+        .activeOffsetX([-16, 16])
+        .failOffsetY([-14, 14])
+        .onUpdate(({ translationX }) => offset.setValue(translationX))
+        .onEnd(({ translationX, velocityX }, completed) => {
+          if (completed && (Math.abs(translationX) > FAR_ENOUGH || Math.abs(velocityX) > FAST_ENOUGH)) {
+            const steps = translationX < 0 ? 1 : -1;
+            onStep(steps);
+            offset.setValue(steps * ENTRY);
+          }
+          Animated.timing(offset, {
+            toValue: 0,
+            duration: 160,
+            useNativeDriver: Platform.OS !== 'web',
+          }).start();
+        }),
+    [offset, onStep],
+  );
+  return { gesture, slide };
+}

@@ -1,0 +1,46 @@
+import type { Booking } from '@fleet/domain';
+import { CancelAndDelete, nextStepOf } from '@/components/bookings/BookingButtons';
+import {
+  AmountsCard,
+  BookingWarnings,
+  DetailsCard,
+  PartiesCard,
+  PeriodCard,
+} from '@/components/bookings/BookingSections';
+import { useBookingActions } from '@/components/bookings/useBookingActions';
+import { Button } from '@/components/kit/Button';
+import { IconButton } from '@/components/kit/IconButton';
+import { Page } from '@/components/kit/Page';
+import { PendingPage } from '@/components/kit/PendingPage';
+import { useRecord } from '@/hooks/useRecord';
+import type { PageProps } from '@/navigation/routes';
+
+function BookingPage({ booking, onRefresh }: { booking: Booking; onRefresh: () => unknown }) {
+  const actions = useBookingActions(booking);
+  const nextStep = nextStepOf(booking, actions);
+  return (
+    <Page
+      title="Booking"
+      caption={booking.clientName}
+      actions={<IconButton icon="create-outline" label="Edit" onPress={actions.edit} />}
+      footer={nextStep && <Button {...nextStep} />}
+      onRefresh={onRefresh}
+    >
+      <PeriodCard booking={booking} />
+      <BookingWarnings booking={booking} />
+      <PartiesCard booking={booking} />
+      <AmountsCard booking={booking} />
+      <DetailsCard booking={booking} />
+      <CancelAndDelete booking={booking} actions={actions} />
+    </Page>
+  );
+}
+
+export function BookingScreen({ route }: PageProps<'Booking'>) {
+  const { record, error, refresh } = useRecord('bookings', route.params.id);
+  return record ? (
+    <BookingPage booking={record} onRefresh={refresh} />
+  ) : (
+    <PendingPage title="Booking" error={error} onRetry={refresh} />
+  );
+}
