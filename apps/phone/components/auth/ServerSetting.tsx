@@ -47,7 +47,6 @@ export function ServerSetting() {
     <>
       <Pressable
         role="button"
-        aria-label={`Change server, now ${host}`}
         onPress={() => setOpen(true)}
         className="mb-2 min-h-11 flex-row items-center justify-center gap-2 px-6 active:opacity-70"
       >

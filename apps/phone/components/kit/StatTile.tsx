@@ -27,8 +27,11 @@ export function StatTile({ label, value, caption, icon, tone, onPress, selected 
           {onPress && <Icon name="chevron-forward" size={16} />}
         </View>
       )}
-      <FittedFigure value={String(value)} tone={icon ? undefined : tone} />
-      <Text variant="label">{label}</Text>
+      {/* Read label first, drawn figure first. */}
+      <View className="flex-col-reverse">
+        <Text variant="label">{label}</Text>
+        <FittedFigure value={String(value)} tone={icon ? undefined : tone} />
+      </View>
       {caption ? <Text variant="caption">{caption}</Text> : null}
     </>
   );
