@@ -6,6 +6,7 @@ export * from './money';
 export * from './overlap';
 export * from './phone';
 export * from './platform';
+export * from './reminders';
 export * from './tables';
 export * from './time';
 export * from './typed-amount';
