@@ -1,12 +1,26 @@
-import { clientImportSchema, clientSearchSchema, TABLE_LIMITS, tableOptionsSchema } from '@fleet/domain';
+import {
+  clientImportSchema,
+  clientSearchSchema,
+  statementQuery,
+  TABLE_LIMITS,
+  tableOptionsSchema,
+} from '@fleet/domain';
 import type { Api } from '../http/api';
 import { Download } from '../http/transfers';
 import { clientExportSchema, exportClient, exportClientList } from './export';
 import { applyImport, presentImport, previewImport, readClientFile } from './import/import-clients';
+import { clientStatement } from './statement';
 
 export function clientFileRoutes(api: Api): void {
   const { database, secrets } = api.services;
 
+  api.read({
+    url: '/clients/:id/statement',
+    summary: 'Make a client’s statement for a period',
+    query: statementQuery,
+    response: 'application/pdf',
+    run: (scope, { params, query }) => clientStatement(scope, params.id, query),
+  });
   api.read({
     url: '/clients/:id/export',
     summary: 'Export all that is held about a client',
