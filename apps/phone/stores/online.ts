@@ -8,13 +8,13 @@ export interface OnlineOptions {
   /** Completes "… needs a connection", such as "Numbering an invoice". */
   what?: string;
   query?: Query;
+  timeoutMs?: number;
 }
 
 export interface CallOptions extends OnlineOptions {
   body?: unknown;
   /** The answer is a record of this kind, for the cache. */
   kind?: Kind;
-  timeoutMs?: number;
 }
 
 interface Options {

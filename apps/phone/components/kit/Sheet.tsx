@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { Modal, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DialogsProvider } from './DialogsProvider';
+import { DISCARD_QUESTION } from './discard-question';
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useDialogs } from './useDialogs';
 
 interface Props {
   visible: boolean;
@@ -14,9 +16,21 @@ interface Props {
   /** Fills the sheet, unpadded: a `List`, or a `Screen` for content that scrolls. */
   children: ReactNode;
   footer?: ReactNode;
+  /** Closing would lose typed text, so it asks first. */
+  dirty?: boolean;
 }
 
-export function Sheet({ visible, title, onClose, children, footer }: Props) {
+function CloseButton({ dirty, onClose, ref }: Pick<Props, 'dirty' | 'onClose'> & { ref: Ref<() => void> }) {
+  const { confirm } = useDialogs();
+  const close = async () => {
+    if (!dirty || (await confirm(DISCARD_QUESTION))) onClose();
+  };
+  useImperativeHandle(ref, () => close);
+  return <IconButton icon="close" label="Close" onPress={close} />;
+}
+
+export function Sheet({ visible, title, onClose, children, footer, dirty }: Props) {
+  const close = useRef<() => void>(null);
   const { top, bottom } = useSafeAreaInsets();
   if (!visible) return null;
   return (
@@ -26,7 +40,7 @@ export function Sheet({ visible, title, onClose, children, footer }: Props) {
       navigationBarTranslucent
       animationType="slide"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={() => close.current?.()}
     >
       {/* A modal covers the app's dialogs, so what is inside gets its own. */}
       <DialogsProvider>
@@ -40,7 +54,7 @@ export function Sheet({ visible, title, onClose, children, footer }: Props) {
                 <Text variant="heading" role="heading" className="flex-1">
                   {title}
                 </Text>
-                <IconButton icon="close" label="Close" onPress={onClose} />
+                <CloseButton ref={close} dirty={dirty} onClose={onClose} />
               </View>
               <View className="flex-1">{children}</View>
               {footer ? <Footer>{footer}</Footer> : null}

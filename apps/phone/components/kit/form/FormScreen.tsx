@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../Button';
+import { DISCARD_QUESTION } from '../discard-question';
 import { Footer } from '../Footer';
 import { Page } from '../Page';
 import type { PageHeaderProps } from '../PageHeader';
@@ -43,15 +44,7 @@ export function FormScreen<Input extends FieldValues, Output>(props: Props<Input
   });
 
   usePreventRemove(isDirty || dirty, async ({ data }) => {
-    const mayLeave =
-      saving.current ||
-      (await confirm({
-        title: 'Discard your changes?',
-        message: 'What you entered here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        danger: true,
-      }));
+    const mayLeave = saving.current || (await confirm(DISCARD_QUESTION));
     if (mayLeave) navigation.dispatch(data.action);
   });
 

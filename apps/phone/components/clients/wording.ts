@@ -1,0 +1,24 @@
+import { DUPLICATE_REASON_LABELS, type Client, type DuplicateReason } from '@fleet/domain';
+import type { Format } from '@/hooks/useFormat';
+import type { Tone } from '@/theme/tones';
+
+export const formatCount = (count: number): string => count.toLocaleString('en');
+
+export const counted = (count: number, noun: string): string =>
+  `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+export const joined = (parts: readonly (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+/** What tells two people of one name apart. */
+export const contactLine = (client: Client, format: Format): string =>
+  joined([client.company, client.phone && format.phone(client.phone), client.email]) || 'No contact details';
+
+export const reasonsLine = (reasons: readonly DuplicateReason[]): string =>
+  joined(reasons.map((reason) => DUPLICATE_REASON_LABELS[reason]));
+
+export function toneOf(client: Client): Tone {
+  if (client.doNotRent) return 'danger';
+  if (client.archived) return 'neutral';
+  return client.rentingNow ? 'success' : 'primary';
+}
