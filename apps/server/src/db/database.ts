@@ -4,7 +4,7 @@ import { migrate, type Engine } from './migrate';
 import { kyselyOnPostgres } from './postgres';
 import type { Tables } from './schema';
 import { Scope, Write, type Actor } from './scope';
-import { fixQueryPlans, IN_MEMORY, kyselyOnSqlite, openSqlite } from './sqlite';
+import { copySqlite, fixQueryPlans, IN_MEMORY, kyselyOnSqlite, openSqlite } from './sqlite';
 
 export type Connection = Kysely<Tables>;
 
@@ -60,9 +60,9 @@ export class Database {
   }
 }
 
-async function migrateOrClose(writer: Connection, engine: Engine, beforeUpgrade?: () => Promise<unknown>) {
+async function migrateOrClose(writer: Connection, engine: Engine, beforeUpgrade?: () => Promise<void>) {
   try {
-    await migrate(writer, engine, beforeUpgrade);
+    await migrate(writer, engine, { beforeUpgrade });
   } catch (error) {
     await writer.destroy();
     throw error;
@@ -78,11 +78,7 @@ export async function openPostgresDatabase(url: string, now: () => number): Prom
 export async function openSqliteDatabase(path: string, now: () => number): Promise<Database> {
   const connection = openSqlite(path);
   const writer = kyselyOnSqlite(connection);
-  await migrateOrClose(writer, 'sqlite', async () => {
-    const copy = `${path}.before-upgrade-${now()}`;
-    openSqlite(copy).close();
-    await connection.backup(copy);
-  });
+  await migrateOrClose(writer, 'sqlite', () => copySqlite(connection, `${path}.before-upgrade-${now()}`));
   fixQueryPlans(connection);
   return new Database('sqlite', path === IN_MEMORY ? writer : kyselyOnSqlite(openSqlite(path)), writer, now);
 }

@@ -24,19 +24,27 @@ const MIGRATIONS: Record<string, Migration> = {
 const inDialect = (statement: string, engine: Engine) =>
   engine === 'postgres' ? statement.replace(/\btext\b/g, 'text collate "C"') : statement;
 
-async function appliedMigrations(db: Kysely<Tables>): Promise<string[]> {
+/** The names of the migrations that a database has had, oldest first. One from a newer version is refused. */
+export async function appliedMigrations(db: Kysely<Tables>): Promise<string[]> {
   const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
   if (!tables.some(({ name }) => name === 'kysely_migration')) return [];
-  const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
+  const { rows } = await sql<{ name: string }>`select name from kysely_migration order by name`.execute(db);
+  if (rows.some(({ name }) => !(name in MIGRATIONS))) {
+    throw new Error('This database was written by a newer version of Fleet Manager. Upgrade to open it.');
+  }
   return rows.map(({ name }) => name);
 }
 
-export async function migrate(db: Kysely<Tables>, engine: Engine, beforeUpgrade?: () => Promise<unknown>) {
+export async function migrate(
+  db: Kysely<Tables>,
+  engine: Engine,
+  {
+    upTo = Object.keys(MIGRATIONS).at(-1) ?? '',
+    beforeUpgrade,
+  }: { upTo?: string; beforeUpgrade?: () => Promise<void> } = {},
+): Promise<void> {
   const applied = await appliedMigrations(db);
-  if (applied.some((name) => !(name in MIGRATIONS))) {
-    throw new Error('This database was written by a newer version of Fleet Manager. Upgrade to open it.');
-  }
-  if (applied.length === Object.keys(MIGRATIONS).length) return;
+  if (applied.includes(upTo)) return;
   if (applied.length > 0) await beforeUpgrade?.();
 
   const run = (statements: Migration) => async (target: Kysely<unknown>) => {
@@ -48,7 +56,7 @@ export async function migrate(db: Kysely<Tables>, engine: Engine, beforeUpgrade?
   const provider = { getMigrations: async () => Object.fromEntries(migrations) };
   // Kysely opens a transaction only on PostgreSQL, but SQLite can undo schema changes too.
   if (engine === 'sqlite') await sql`begin immediate`.execute(db);
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const { error } = await new Migrator({ db, provider }).migrateTo(upTo);
   if (engine === 'sqlite') await sql.raw(error ? 'rollback' : 'commit').execute(db);
   if (error) throw error;
 }

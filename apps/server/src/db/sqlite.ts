@@ -1,4 +1,5 @@
 import { existsSync, writeFileSync } from 'node:fs';
+import { appendFile, writeFile } from 'node:fs/promises';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, type SqliteDatabase, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -17,6 +18,13 @@ export function openSqlite(path: string): Sqlite.Database {
   // An erased client's details must not linger in free pages.
   connection.pragma('secure_delete = ON');
   return connection;
+}
+
+/** A consistent copy in one file, taken while others go on writing. */
+export async function copySqlite(connection: Sqlite.Database, path: string): Promise<void> {
+  await writeFile(path, '', { mode: 0o600, flag: 'wx' });
+  connection.prepare('vacuum into ?').run(path);
+  await appendFile(path, '', { flush: true });
 }
 
 export function kyselyOnSqlite(connection: Sqlite.Database): Kysely<Tables> {

@@ -11,7 +11,8 @@ export interface FileStore {
   remove(path: string): Promise<void>;
 }
 
-export const businessFolder = (businessId: string): string => `files/${businessId}`;
+export const FILES_FOLDER = 'files';
+export const businessFolder = (businessId: string): string => `${FILES_FOLDER}/${businessId}`;
 
 export const makePrivateFolder = (path: string) => mkdir(path, { recursive: true, mode: 0o700 });
 
