@@ -8,7 +8,7 @@ import type { GridContext } from './grid-context';
 import { BAR_LOOKS, grid, LANE_HEIGHT, ROW_PADDING } from './grid-styles';
 
 const LEAST_WIDTH = 8;
-const ROOM_FOR = { icon: 20, name: 52, source: 96 };
+const ROOM_FOR = { icon: 20, name: 58, source: 96 };
 const SLOP = { left: 6, right: 6 };
 
 function ConflictMark() {
@@ -53,22 +53,24 @@ export function BookingBar({ bar, plate, context }: { bar: Bar; plate: string; c
         { left, width, top: ROW_PADDING + lane * LANE_HEIGHT, opacity: pressed ? 0.6 : 1 },
       ]}
     >
-      <View
-        style={[
-          grid.bar,
-          box,
-          hasName ? { paddingHorizontal: 5 } : { justifyContent: 'center', borderRadius: 5 },
-          bar.cutAtStart && grid.cutAtStart,
-          bar.cutAtEnd && grid.cutAtEnd,
-        ]}
-      >
-        {width >= ROOM_FOR.icon && <Icon name={icon} size={12} color={ink} />}
-        {hasName && (
-          <Text numberOfLines={1} maxFontSizeMultiplier={1.3} style={[grid.barText, { color: ink }]}>
-            {booking.clientName}
-          </Text>
-        )}
-        {isImported && width >= ROOM_FOR.source && <Icon name={PLATFORM_ICON} size={12} color={ink} />}
+      <View style={grid.backing}>
+        <View
+          style={[
+            grid.bar,
+            box,
+            hasName ? { paddingHorizontal: 5 } : { justifyContent: 'center', borderRadius: 5 },
+            bar.cutAtStart && grid.cutAtStart,
+            bar.cutAtEnd && grid.cutAtEnd,
+          ]}
+        >
+          {width >= ROOM_FOR.icon && <Icon name={icon} size={12} color={ink} />}
+          {hasName && (
+            <Text numberOfLines={1} maxFontSizeMultiplier={1.3} style={[grid.barText, { color: ink }]}>
+              {booking.clientName}
+            </Text>
+          )}
+          {isImported && width >= ROOM_FOR.source && <Icon name={PLATFORM_ICON} size={12} color={ink} />}
+        </View>
       </View>
       {isImported && <View style={grid.platformMark} />}
       {inConflict && <ConflictMark />}

@@ -23,10 +23,11 @@ export function DayHeader({ context, corner }: { context: GridContext; corner: R
   const { span, today, plateWidth, trackWidth, slide } = context;
   const dayWidth = trackWidth / span.days.length;
   const todayAt = span.days.indexOf(today);
-  const isClearOfToday = (column: number) => todayAt < 0 || Math.abs(column - todayAt) * dayWidth > 22;
+  const isClearOfToday = (column: number) =>
+    todayAt < 0 || Math.abs(column - todayAt) * dayWidth >= LABEL_WIDTH;
   const isNamed = (day: string, column: number) =>
     dayWidth >= ROOM_FOR_EVERY_DAY || day === today || (weekdayOf(day) === 0 && isClearOfToday(column));
-  const letters = dayWidth >= LABEL_WIDTH ? 3 : 1;
+  const letters = dayWidth >= ROOM_FOR_EVERY_DAY && dayWidth < LABEL_WIDTH ? 1 : 3;
   const leftOf = (column: number) =>
     Math.max(-5, Math.min((column + 0.5) * dayWidth - LABEL_WIDTH / 2, trackWidth - LABEL_WIDTH + 5));
 

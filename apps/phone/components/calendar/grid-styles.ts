@@ -8,21 +8,20 @@ export const LANE_HEIGHT = 44;
 export const ROW_PADDING = 4;
 const BAR_HEIGHT = 34;
 
-const tint = (color: string, opacity: '14' | '29' | '40') => color + opacity;
 const solid = (color: string) => ({ backgroundColor: color, borderColor: color });
 
 /** Each status has a shape as well as a colour, for bars too short to hold an icon. */
 export const BAR_LOOKS: Record<ShownStatus, { box: ViewStyle; ink: string }> = {
   pending: {
     box: {
-      backgroundColor: tint(palette.warning, '14'),
+      backgroundColor: `${palette.warning}14`,
       borderColor: palette.warning,
       borderStyle: 'dashed',
     },
     ink: palette.warning,
   },
   confirmed: {
-    box: { backgroundColor: tint(palette.primary, '40'), borderColor: palette.primary },
+    box: { backgroundColor: `${palette.primary}40`, borderColor: palette.primary },
     ink: palette.ink,
   },
   active: { box: solid(palette.success), ink: palette.onPrimary },
@@ -40,8 +39,10 @@ export const grid = StyleSheet.create({
   plate: { color: palette.ink, fontSize: 12, fontWeight: '800', letterSpacing: -0.2 },
   model: { color: palette.muted, fontSize: 11 },
   track: { flex: 1, overflow: 'hidden' },
-  pressedDay: { position: 'absolute', top: 0, bottom: 0, backgroundColor: tint(palette.primary, '29') },
+  pressedDay: { position: 'absolute', top: 0, bottom: 0, backgroundColor: `${palette.primary}29` },
   barTarget: { position: 'absolute', height: LANE_HEIGHT, justifyContent: 'center' },
+  /** Keeps the day lines from showing through a tinted bar. */
+  backing: { backgroundColor: palette.card, borderRadius: 9 },
   bar: {
     height: BAR_HEIGHT,
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from '@/components/kit/Icon';
 import { Text } from '@/components/kit/Text';
@@ -30,7 +30,9 @@ function lookOf({ online, notSaved, storageFull }: Status): { tone: Tone; icon: 
 /** Says whatever stands between this device and the server. Nothing, when all is saved. */
 export function SyncBanner() {
   const navigation = useNavigation();
-  const status = useSyncStatus();
+  const all = useSyncStatus();
+  // That page lists the writes itself.
+  const status = useRoute().name === 'NotSaved' ? { ...all, pending: 0, notSaved: 0 } : all;
   const text = wordsFor(status).join(' · ');
   if (!text) return null;
 

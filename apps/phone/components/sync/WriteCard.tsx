@@ -30,18 +30,18 @@ function WaysOut({ write }: { write: Write }) {
   // One that is held goes again by itself, once what it needs is saved.
   const isHeld = Boolean(write.heldBy);
   return (
-    <Columns minWidth={120}>
-      {!isHeld && correct && <Button compact label="Correct" icon="create-outline" onPress={correct} />}
+    <Columns minWidth={110}>
+      {!isHeld && correct && <Button compact label="Correct" onPress={correct} />}
       {!isHeld && (
         <Button
           compact
           variant="secondary"
           label="Send again"
-          icon="refresh"
+
           onPress={() => sendAgain(write.id)}
         />
       )}
-      <Button compact variant="danger" label="Discard" icon="trash-outline" onPress={confirmDiscard} />
+      <Button compact variant="danger" label="Discard" onPress={confirmDiscard} />
     </Columns>
   );
 }

@@ -113,6 +113,8 @@ export class CacheStorage {
       const { json, kept } = pack(this.entriesOf(bucket), this.bucketBytes, Date.now());
       await storage.setItem(this.prefix + bucket, json);
       this.storedByBucket[bucket] = new Set(kept.map(([shelf, id]) => entryKey(shelf, id)));
+      // Storage in a browser answers at once, so without this a keystroke would wait for every bucket.
+      await new Promise((resolve) => setTimeout(resolve));
     }
     if (asOf === this.storedAsOf || this.stopped) return;
     await storage.setItem(`${this.prefix}asOf`, JSON.stringify(asOf));

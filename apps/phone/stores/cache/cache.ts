@@ -69,6 +69,14 @@ export class Cache {
     this.commit(draft);
   }
 
+  clear(): void {
+    const { tables, answers } = this.state;
+    this.deletedAt.clear();
+    for (const kind of Object.keys(tables) as Kind[]) this.evict(kind, [...tables[kind].keys()]);
+    for (const address of answers.keys()) this.forget(address);
+    this.store.setState({ asOf: null });
+  }
+
   /** An answer that is not `lasting` stays in memory only. */
   remember(address: string, answer: unknown, lasting = true): void {
     const key = entryKey('answers', address);

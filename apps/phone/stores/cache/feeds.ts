@@ -60,6 +60,11 @@ export function createCatchUp(source: Source, reads: Reads, businessId: string):
 
     const bookings = await follow('bookings', since);
     if (bookings.asOf === since) return void reads.retryFailed();
+    if (bookings.asOf < since) {
+      // The server was restored from a backup, so what is cached may never have happened.
+      cache.clear();
+      return begin();
+    }
 
     const others = FEEDS.filter((feed) => feed !== 'bookings').map((feed) => follow(feed, since));
     const [followed] = await Promise.all([Promise.all(others), business.load()]);

@@ -6,7 +6,7 @@ export type Step = 'sent' | 'failed' | 'idle';
 /** Takes steps one at a time until there is none left, backing off after a failure. */
 export class Lane {
   private failures = 0;
-  private timer: ReturnType<typeof setTimeout> | undefined;
+  private backoff: ReturnType<typeof setTimeout> | undefined;
   private stopped = false;
 
   constructor(
@@ -14,22 +14,27 @@ export class Lane {
     private readonly step: () => Promise<Step>,
   ) {}
 
-  /** Resolves when the lane is empty or has met a failure. */
+  /** Resolves when the lane is empty, or is waiting after a failure. */
   readonly run = oneAtATime(async () => {
-    while (!this.stopped) {
-      clearTimeout(this.timer);
+    while (!this.stopped && !this.backoff) {
       const step = await this.step();
       this.failures = step === 'failed' ? this.failures + 1 : 0;
-      if (step === 'sent') continue;
+      if (step === 'idle') return;
       if (step === 'failed' && !this.stopped) {
-        this.timer = setTimeout(this.run, retryDelay(this.timing, this.failures));
+        this.backoff = setTimeout(() => void this.runNow(), retryDelay(this.timing, this.failures));
       }
-      return;
     }
   });
 
+  /** Cuts short the wait after a failure. */
+  runNow(): Promise<void> {
+    clearTimeout(this.backoff);
+    this.backoff = undefined;
+    return this.run();
+  }
+
   stop(): void {
     this.stopped = true;
-    clearTimeout(this.timer);
+    clearTimeout(this.backoff);
   }
 }

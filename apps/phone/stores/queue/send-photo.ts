@@ -32,7 +32,7 @@ export async function sendNextPhoto(source: Source, queue: Queue, files: PhotoFi
     // Time offline or signed out uses no tries. An upload that dies while the server answers does.
     const isOffline =
       unreachable && (await Promise.allSettled([api('GET', '/health')]))[0].status === 'rejected';
-    if (isOffline || status === 401 || !queue.find(photo.id)) return 'failed';
+    if (isOffline || status === 401 || !queue.find(photo.id)) return 'idle';
 
     const failures = (photo.failures ?? 0) + 1;
     if (isRefusal || failures > MOST_RETRIES)

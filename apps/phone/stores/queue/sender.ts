@@ -45,7 +45,7 @@ export class Sender {
   }
 
   sendWrites(): Promise<void> {
-    return this.writes.run();
+    return this.writes.runNow();
   }
 
   /** What became of a write, or `queued` as soon as it is clear that the answer will take a while. */
