@@ -7,6 +7,7 @@ import { useBusiness } from '@/hooks/useBusiness';
 import { palette } from '@/theme/palette';
 import { HeaderBell } from './pages/platform';
 import { tabs } from './registry';
+import { ScreenBoundary } from './ScreenBoundary';
 
 const Tabs = createBottomTabNavigator();
 const BAR_HEIGHT = 62;
@@ -16,12 +17,19 @@ export function TabNavigator() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      screenLayout={({ children }) => <ScreenBoundary inTab>{children}</ScreenBoundary>}
       screenOptions={{
         tabBarActiveTintColor: palette.primary,
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 15, fontWeight: '700', marginHorizontal: -4 },
+        tabBarLabelStyle: {
+          fontFamily: 'System',
+          fontSize: 11,
+          lineHeight: 15,
+          fontWeight: '700',
+          marginHorizontal: -4,
+        },
         tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 4 },
       }}
     >

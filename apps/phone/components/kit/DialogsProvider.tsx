@@ -5,15 +5,11 @@ import { layout } from '@/theme/layout';
 import { messageOf } from './message-of';
 import { QuestionDialog } from './QuestionDialog';
 import { DialogsContext, type Dialogs, type Question } from './useDialogs';
+import { useNote, type Note } from './useNote';
 
 interface Asked {
   question: Question<unknown>;
   answer: (index: number | null) => void;
-}
-
-interface Note {
-  message: string;
-  action?: Parameters<Dialogs['notify']>[1];
 }
 
 function createDialogs(ask: (asked: Asked) => void, show: (note: Note) => void): Dialogs {
@@ -49,8 +45,11 @@ function createDialogs(ask: (asked: Asked) => void, show: (note: Note) => void):
 
 export function DialogsProvider({ children }: { children: ReactNode }) {
   const [[asked], setWaiting] = useState<Asked[]>([]);
-  const [note, setNote] = useState<Note | null>(null);
-  const dialogs = useMemo(() => createDialogs((next) => setWaiting((all) => [...all, next]), setNote), []);
+  const [note, setNote] = useNote();
+  const dialogs = useMemo(
+    () => createDialogs((next) => setWaiting((all) => [...all, next]), setNote),
+    [setNote],
+  );
 
   return (
     <DialogsContext value={dialogs}>

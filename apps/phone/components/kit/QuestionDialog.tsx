@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { layout } from '@/theme/layout';
@@ -14,10 +15,20 @@ interface Props {
 
 export function QuestionDialog({ question, onAnswer }: Props) {
   const { title, message, choices, cancelLabel = 'Cancel' } = question;
+  const box = useRef<View>(null);
+  // Takes a keyboard's focus from the button that asked.
+  useEffect(() => box.current?.focus(), [question]);
   return (
     <Dialog visible onDismiss={() => onAnswer(null)} style={styles.dialog}>
       <ScrollView style={styles.content}>
-        <View role="dialog" aria-modal aria-label={title} className="gap-2.5 p-gutter">
+        <View
+          ref={box}
+          tabIndex={-1}
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="gap-2.5 p-gutter web:outline-none"
+        >
           <Text variant="heading" role="heading">
             {title}
           </Text>

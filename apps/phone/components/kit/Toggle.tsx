@@ -19,7 +19,7 @@ export function Toggle({ label, value, onChange, disabled }: Props) {
         onPress={() => onChange(!value)}
         className="absolute inset-0"
       />
-      <Switch aria-label={label} value={value} onValueChange={onChange} disabled={disabled} />
+      <Switch accessibilityLabel={label} value={value} onValueChange={onChange} disabled={disabled} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { dueDates, type DueDate, type Vehicle } from '@fleet/domain';
+import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { Card } from '../kit/Card';
@@ -15,10 +16,14 @@ export function VehicleDetails({ vehicle }: { vehicle: Vehicle }) {
   const dateRow = (label: string, day: string | null, kind: DueDate['kind']) => {
     const date = due.find((one) => one.kind === kind);
     return (
-      <>
+      <View className="gap-1.5">
         <DetailRow label={label} value={day && format.day(day)} />
-        {date && <DueBadge due={date} />}
-      </>
+        {date && (
+          <View className="items-end">
+            <DueBadge due={date} />
+          </View>
+        )}
+      </View>
     );
   };
 

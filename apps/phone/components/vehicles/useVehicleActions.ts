@@ -16,7 +16,7 @@ export function useVehicleActions(vehicle: Vehicle) {
       const agreed = await confirm({
         title: `Archive ${vehicle.plate}?`,
         message:
-          'It can no longer be booked. Its bookings and revenue are kept, and you can restore it at any time.',
+          'It is no longer offered for bookings. Its bookings and revenue are kept, and you can restore it at any time.',
         confirmLabel: 'Archive',
       });
       if (agreed)

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Keyboard, Platform, View, type TextStyle } from 'react-native';
 import { palette } from '@/theme/palette';
 import { Button } from '../Button';
+import { Icon } from '../Icon';
 import { browserFieldStyle } from './browser-field-style';
 import { FieldButton } from './FieldButton';
 import type { SelectProps } from './picker-props';
@@ -21,7 +22,7 @@ export function Select({
 
   const picker = (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       prompt={label}
       enabled={!disabled}
       selectedValue={chosen ? value : ''}
@@ -29,7 +30,7 @@ export function Select({
       dropdownIconColor={palette.muted}
       itemStyle={{ color: palette.ink, fontSize: 17 }}
       style={Platform.select<TextStyle>({
-        web: browserFieldStyle({ invalid, disabled }),
+        web: { ...browserFieldStyle({ invalid, disabled }), paddingRight: 40 },
         android: { color: palette.ink },
       })}
     >
@@ -39,7 +40,16 @@ export function Select({
     </Picker>
   );
 
-  if (Platform.OS === 'web') return picker;
+  if (Platform.OS === 'web') {
+    return (
+      <View className="justify-center">
+        {picker}
+        <View className="pointer-events-none absolute right-4">
+          {!disabled && <Icon name="chevron-down" size={16} />}
+        </View>
+      </View>
+    );
+  }
   if (Platform.OS === 'android') {
     return (
       <View className={`rounded-field border bg-sheet pl-2 ${invalid ? 'border-dangerInk' : 'border-line'}`}>

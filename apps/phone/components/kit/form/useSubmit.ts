@@ -27,16 +27,16 @@ export function useSubmit<Input extends FieldValues, Output>(
   onSubmit: (values: Output) => unknown,
 ) {
   const running = useRef(false);
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      showRefusal(form, error);
+    }
+  });
   return async () => {
     if (running.current) return;
     running.current = true;
-    await form.handleSubmit(async (values) => {
-      try {
-        await onSubmit(values);
-      } catch (error) {
-        showRefusal(form, error);
-      }
-    })();
-    running.current = false;
+    await submit().finally(() => (running.current = false));
   };
 }

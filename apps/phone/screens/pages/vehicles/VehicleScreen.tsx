@@ -1,5 +1,5 @@
 import type { Vehicle, VehicleRevenue } from '@fleet/domain';
-import { DetailRow } from '@/components/kit/DetailRow';
+import { BookingRow } from '@/components/bookings/BookingRow';
 import { Button } from '@/components/kit/Button';
 import { Columns } from '@/components/kit/Columns';
 import { IconButton } from '@/components/kit/IconButton';
@@ -63,7 +63,7 @@ function VehiclePage({ vehicle, refresh }: { vehicle: Vehicle; refresh: () => Pr
         }
         items={history.items}
         keyOf={(booking) => booking.id}
-        renderItem={(booking) => <DetailRow label={booking.clientName} value={booking.status} />}
+        renderItem={(booking) => <BookingRow booking={booking} show="client" />}
         empty={{
           icon: 'calendar-outline',
           title: 'No bookings yet',
