@@ -22,12 +22,15 @@ const changesAny =
   ({ before, after }: BookingChange) =>
     columns.some((column) => before?.[column] !== after?.[column]);
 
+// What a client's totals and summary are worked out from.
 const changesTotals = changesAny([
   'clientId',
   'vehicleId',
   'status',
   'startAt',
   'endAt',
+  'startMileage',
+  'endMileage',
   'priceCents',
   'vatBp',
   'platform',

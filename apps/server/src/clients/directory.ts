@@ -1,35 +1,33 @@
 import {
-  CLIENT_ORDER,
   clientListing,
   DUPLICATE_REASONS,
   personKeys,
   toIso,
   type Client,
   type ClientListing,
-  type ClientSort,
   type Suspect,
 } from '@fleet/domain';
 import { LRUCache } from 'lru-cache';
 import { letOthersRun } from '../db/batches';
 import type { Scope } from '../db/scope';
+import { ListingIndex } from './listing-index';
 import { clientChanges } from './queries';
 
-export interface DirectoryEntry extends ClientListing, Suspect {
+interface Entry extends ClientListing, Suspect {
   createdAt: number;
-  erased: boolean;
 }
 
-const entryOf = (client: Client, timeZone: string): DirectoryEntry =>
+const LIKE_NOBODY = { licence: null, phone: null, email: null, name: null };
+
+const entryOf = (client: Client, timeZone: string): Entry =>
   Object.assign(clientListing(client, timeZone), {
-    keys: personKeys(client),
+    keys: client.erased ? LIKE_NOBODY : personKeys(client),
     birthDate: client.birthDate,
     createdAt: Date.parse(client.createdAt),
-    erased: client.erased,
   });
 
-const samePerson = (a: DirectoryEntry, b: DirectoryEntry) =>
+const samePerson = (a: Entry, b: Entry) =>
   a.birthDate === b.birthDate &&
-  a.erased === b.erased &&
   a.archived === b.archived &&
   DUPLICATE_REASONS.every((reason) => a.keys[reason] === b.keys[reason]);
 
@@ -39,26 +37,11 @@ const PAGE = 500;
  * A business's clients in memory, for searching, sorting and pairing them by the domain's rules on either database.
  * It follows the change feed as a device does, and catches up before every use, so other processes' writes show.
  */
-export class Directory {
-  private readonly byId = new Map<string, DirectoryEntry>();
-  private readonly orders = new Map<ClientSort, { entries: DirectoryEntry[]; sorted: boolean }>();
+export class Directory extends ListingIndex<Entry> {
   private asOf = 0;
   private catchingUp: Promise<void> | null = null;
   /** Grows whenever anything changes that duplicates depend on. */
   identities = 0;
-
-  get size(): number {
-    return this.byId.size;
-  }
-
-  entries(sort: ClientSort = 'name'): readonly DirectoryEntry[] {
-    const order = this.orders.get(sort) ?? { entries: [...this.byId.values()], sorted: false };
-    this.orders.set(sort, order);
-    // After a few changes the list is nearly in order, and sorting it is one pass.
-    if (!order.sorted) order.entries.sort(CLIENT_ORDER[sort]);
-    order.sorted = true;
-    return order.entries;
-  }
 
   async catchUp(scope: Scope): Promise<void> {
     while (this.asOf < scope.business.clock) {
@@ -72,36 +55,23 @@ export class Directory {
     do {
       if (cursor) await letOthersRun();
       const { items, deleted = [], next } = await clientChanges(scope, { updatedSince, limit: PAGE, cursor });
-      for (const client of items) this.put(entryOf(client, scope.business.timeZone));
-      this.drop(deleted);
+      const entries = items.map((client) => entryOf(client, scope.business.timeZone));
+      if (deleted.length > 0 || entries.some((entry) => this.isNewIdentity(entry))) this.identities += 1;
+      this.update(entries, deleted);
       cursor = next ?? undefined;
     } while (cursor);
     this.asOf = scope.business.clock;
   }
 
-  private put(entry: DirectoryEntry): void {
-    const known = this.byId.get(entry.id);
-    if (!known || !samePerson(known, entry)) this.identities += 1;
-    for (const [sort, order] of this.orders) {
-      if (!known) order.entries.push(entry);
-      if (!known || CLIENT_ORDER[sort](known, entry) !== 0) order.sorted = false;
-    }
-    this.byId.set(entry.id, known ? Object.assign(known, entry) : entry);
-  }
-
-  private drop(ids: readonly string[]): void {
-    const gone = new Set(ids.flatMap((id) => this.byId.get(id) ?? []));
-    if (gone.size === 0) return;
-    this.identities += 1;
-    for (const { id } of gone) this.byId.delete(id);
-    for (const order of this.orders.values())
-      order.entries = order.entries.filter((entry) => !gone.has(entry));
+  private isNewIdentity(entry: Entry): boolean {
+    const known = this.get(entry.id);
+    return !known || !samePerson(known, entry);
   }
 }
 
 /** Past this many clients in all, the businesses that were searched longest ago are read again when next needed. */
 const MOST_HELD = 150_000;
-const LEAST_WEIGHT = 50;
+const LEAST_WEIGHT = 100;
 
 const directoriesByConnection = new WeakMap<object, LRUCache<string, Directory>>();
 

@@ -30,7 +30,7 @@ class Suspicions {
     if (await this.readDistinct(scope)) this.pairs = this.withoutDistinct(this.pairs);
     if (this.identities !== directory.identities) {
       this.identities = directory.identities;
-      const pairs = suspectedPairs(directory.entries().filter((entry) => !entry.erased))
+      const pairs = suspectedPairs(directory.entries())
         .filter(({ people: [a, b] }) => !a.archived || !b.archived)
         .map(({ people: [a, b], reasons }): OpenPair => {
           return { ids: a.createdAt <= b.createdAt ? [a.id, b.id] : [b.id, a.id], reasons };
@@ -115,7 +115,7 @@ export async function markNotTheSame(tx: Write, [a, b]: readonly [string, string
 }
 
 export async function findSimilar(scope: Scope, typed: SimilarQuery): Promise<SimilarClient[]> {
-  const people = (await directoryOf(scope)).entries().filter((entry) => !entry.erased);
+  const people = (await directoryOf(scope)).entries();
   const similar = mostSimilar(people, typedKeys(typed, scope.business.country), typed.exceptId);
   const clients = await clientsById(
     scope,

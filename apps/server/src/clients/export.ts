@@ -20,8 +20,8 @@ import { readInBatches } from '../db/batches';
 import type { Scope } from '../db/scope';
 import { presentInspection } from '../inspections/queries';
 import { presentInvoice } from '../invoices/queries';
+import { directoryOf } from './directory';
 import { bookingsOf, invoicesOf } from './history-queries';
-import { findClients } from './list';
 import { familyOf } from './merge-queries';
 import { readClient, readClients } from './queries';
 import { clientFieldsOf } from './rows';
@@ -97,7 +97,9 @@ export async function exportClientList(scope: Scope, search: ClientSearch): Prom
   const format = { delimiter: decimalMark === ',' ? ';' : ',', escapeFormulae: NEEDS_APOSTROPHE };
   const columns = columnsFor(scope.business, decimalMark);
 
-  const ids = (await findClients(scope, search)).flat().map(({ id }) => id);
+  const ids = (await directoryOf(scope))
+    .find(search, dayAt(scope.now, scope.business.timeZone))
+    .matches.map(({ entry }) => entry.id);
   const lines = await readInBatches(ids, async (batch) => {
     const rows = (await readClients(scope, batch)).map((client) => columns.map(([, cell]) => cell(client)));
     return [Papa.unparse(rows, format)];

@@ -67,37 +67,29 @@ export const CLIENT_ORDER: Record<ClientSort, (a: ListingPlace, b: ListingPlace)
   spent: (a, b) => b.spentCents - a.spentCents || byName(a, b),
 };
 
-/** The matches of each rank, best rank first, each in the order given. */
-export function matchListings<Listing extends ClientListing>(
-  listings: readonly Listing[],
-  { q = '', filter, archived }: ClientSearch,
-  today: string,
-): Listing[][] {
+/** Ranks as `clientRanker` does, among the clients that the search's filters let through. */
+export function listingRanker({ q = '', filter, archived }: ClientSearch, today: string) {
   const rankOf = clientRanker(q);
   const passes = filter && PASSES[filter];
   const withArchived = archived || filter === 'archived';
-  const ranks = Array.from({ length: MATCH_RANKS }, (): Listing[] => []);
-  for (const listing of listings) {
-    if ((listing.archived && !withArchived) || (passes && !passes(listing, today))) continue;
-    const rank = rankOf(listing);
-    if (rank !== NO_MATCH) ranks[rank]?.push(listing);
-  }
-  return ranks;
+  return (listing: ClientListing): number =>
+    (listing.archived && !withArchived) || (passes && !passes(listing, today)) ? NO_MATCH : rankOf(listing);
 }
 
 export type ListCounts = Omit<ClientCounts, 'duplicates'>;
 
 export function countListings(listings: readonly ClientListing[], today: string): ListCounts {
-  const current = listings.filter((listing) => !listing.archived);
   const filters = { renting: 0, owes: 0, licence: 0, doNotRent: 0, platform: 0, archived: 0 };
-  for (const filter of CLIENT_FILTERS) {
-    const passes = PASSES[filter];
-    for (const listing of filter === 'archived' ? listings : current) {
-      if (passes(listing, today)) filters[filter] += 1;
+  let owedCents = 0;
+  for (const listing of listings) {
+    if (listing.archived) {
+      filters.archived += 1;
+      continue;
     }
+    for (const filter of CLIENT_FILTERS) if (PASSES[filter](listing, today)) filters[filter] += 1;
+    owedCents += listing.owedCents;
   }
-  const owedCents = current.reduce((cents, listing) => cents + listing.owedCents, 0);
-  return { all: current.length, filters, owed: fromCents(owedCents) };
+  return { all: listings.length - filters.archived, filters, owed: fromCents(owedCents) };
 }
 
 type HeldListing = ClientListing & { client: Client; timeZone: string };
@@ -119,8 +111,14 @@ export function searchClients(
   timeZone: string,
   now = Date.now(),
 ): Client[] {
-  const listings = clients.map((client) => heldListing(client, timeZone));
-  return matchListings(listings, search, dayAt(now, timeZone))
+  const rankOf = listingRanker(search, dayAt(now, timeZone));
+  const ranks = Array.from({ length: MATCH_RANKS }, (): HeldListing[] => []);
+  for (const client of clients) {
+    const listing = heldListing(client, timeZone);
+    const rank = rankOf(listing);
+    if (rank !== NO_MATCH) ranks[rank]?.push(listing);
+  }
+  return ranks
     .flatMap((matches) => matches.sort(CLIENT_ORDER[search.sort ?? 'name']))
     .map((listing) => listing.client);
 }

@@ -109,7 +109,7 @@ export type ClientSearch = z.infer<typeof clientSearchSchema>;
 export const clientQuery = feedQuery.extend(clientSearchSchema.shape);
 export type ClientQuery = z.infer<typeof clientQuery>;
 
-/** `total` counts the matches of all pages. It is absent with `updatedSince`. */
+/** `total` counts the matches of all pages. It is absent with `updatedSince`, and when `q` matches very many. */
 export const clientListSchema = feedOf(clientSchema).extend({ total: z.int().optional() });
 export type ClientList = z.infer<typeof clientListSchema>;
 

@@ -55,17 +55,27 @@ export function clientSearchText(client: Searchable): SearchText {
 export const NO_MATCH = -1;
 export const MATCH_RANKS = 5;
 
-/** Gives a function that ranks a client against a query: 0 is the best match, `NO_MATCH` none. */
-export function clientRanker(query: string): (text: SearchText) => number {
+/** The pieces of text that a query looks for. */
+function needlesOf(query: string) {
   const typed = wordsOf(query);
-  if (typed.length === 0) return () => 0;
   // The longest word is the likeliest to rule a client out.
   const words = [...new Set(typed)].sort((a, b) => b.length - a.length);
-  const wordStarts = words.map((word) => ` ${word}`);
-  const wholeWords = words.map((word) => ` ${word} `);
   const joined = typed.join('');
-  const wholeIdentifier = /[\d@]/.test(joined) ? ` ${joined} ` : null;
-  const wholeNameLength = spaced(typed).length;
+  return {
+    words,
+    wordStarts: words.map((word) => ` ${word}`),
+    wholeWords: words.map((word) => ` ${word} `),
+    wholeNameLength: spaced(typed).length,
+    /** A plate or licence that was typed in pieces. */
+    rejoined: typed.length > 1 ? joined : null,
+    wholeIdentifier: /[\d@]/.test(joined) ? ` ${joined} ` : null,
+  };
+}
+
+/** Gives a function that ranks a client against a query: 0 is the best match, `NO_MATCH` none. */
+export function clientRanker(query: string): (text: SearchText) => number {
+  const { words, wordStarts, wholeWords, wholeNameLength, rejoined, wholeIdentifier } = needlesOf(query);
+  if (words.length === 0) return () => 0;
 
   return ({ name, all }) => {
     if (!hasEveryWord(all, words)) return NO_MATCH;
@@ -74,6 +84,25 @@ export function clientRanker(query: string): (text: SearchText) => number {
       if (!hasEveryWord(name, wholeWords)) return 2;
       return name.length === wholeNameLength ? 0 : 1;
     }
-    return hasEveryWord(all, wordStarts) || (typed.length > 1 && all.includes(joined)) ? 3 : 4;
+    return hasEveryWord(all, wordStarts) || (rejoined && all.includes(rejoined)) ? 3 : 4;
   };
+}
+
+export interface SearchClue {
+  text: keyof SearchText;
+  needles: string[];
+}
+
+/** For an index: a client of a rank holds every needle of at least one of that rank's clues. */
+export function cluesByRank(query: string): SearchClue[][] {
+  const { words, wordStarts, wholeWords, rejoined, wholeIdentifier } = needlesOf(query);
+  const anywhere = (needle: string | null): SearchClue[] =>
+    needle ? [{ text: 'all', needles: [needle] }] : [];
+  return [
+    [{ text: 'name', needles: wholeWords }, ...anywhere(wholeIdentifier)],
+    [{ text: 'name', needles: wholeWords }],
+    [{ text: 'name', needles: wordStarts }],
+    [{ text: 'all', needles: wordStarts }, ...anywhere(rejoined)],
+    [{ text: 'all', needles: words }],
+  ];
 }

@@ -11,7 +11,20 @@ export const createRentals = [
   feedIndex('bookings'),
   index('bookings', 'start', ['startAt', 'id', 'endAt']),
   index('bookings', 'vehicle', ['vehicleId', 'startAt', 'id']),
-  index('bookings', 'client', ['clientId', 'startAt', 'id']),
+  // With all that a client's totals and summary read, since one client's bookings lie far apart in the table.
+  index('bookings', 'client', [
+    'clientId',
+    'startAt',
+    'id',
+    'endAt',
+    'status',
+    'platform',
+    'vehicleId',
+    'priceCents',
+    'vatCents',
+    'startMileage',
+    'endMileage',
+  ]),
   index('bookings', 'revenue', ['status', 'endAt', 'priceCents', 'vatCents']),
   `${index('bookings', 'conflict', ['startAt', 'id'])} where "conflictsWith" is not null`,
 

@@ -1,0 +1,127 @@
+import {
+  CLIENT_ORDER,
+  cluesByRank,
+  listingRanker,
+  type ClientListing,
+  type ClientSearch,
+  type ClientSort,
+  type ListingPlace,
+  type SearchClue,
+} from '@fleet/domain';
+import { GramIndex, hasSlot, type SlotSet } from './gram-index';
+
+export interface Place {
+  rank: number;
+  entry: ListingPlace;
+}
+
+/** Past this many changes, sorting afresh beats moving each into place. */
+const MOST_MOVES = 100;
+/** A search that has filled its page stops counting after this many matches. */
+const MOST_COUNTED = 200;
+
+/** Clients' listings, kept in each order and searched without reading those that cannot match. */
+export class ListingIndex<Entry extends ClientListing> {
+  private readonly slotById = new Map<string, number>();
+  /** A removed client's stays here until the index is built again; no order leads to it. */
+  private readonly bySlot: Entry[] = [];
+  private readonly orders = new Map<ClientSort, number[]>();
+  private readonly grams = { name: new GramIndex(), all: new GramIndex() };
+
+  get size(): number {
+    return this.bySlot.length;
+  }
+
+  get(id: string): Entry | undefined {
+    const slot = this.slotById.get(id);
+    return slot === undefined ? undefined : this.at(slot);
+  }
+
+  /** By name. */
+  entries(): Entry[] {
+    return this.order('name').map((slot) => this.at(slot));
+  }
+
+  update(changed: readonly Entry[], removedIds: readonly string[]): void {
+    if (changed.length + removedIds.length > MOST_MOVES) this.orders.clear();
+    for (const entry of changed) {
+      const known = this.get(entry.id);
+      const slot = this.remove(entry.id) ?? this.bySlot.length;
+      this.bySlot[slot] = entry;
+      this.slotById.set(entry.id, slot);
+      for (const text of ['name', 'all'] as const) {
+        if (known?.[text] !== entry[text]) this.grams[text].add(slot, entry[text]);
+      }
+      for (const [sort, order] of this.orders) order.splice(this.firstAfter(sort, entry), 0, slot);
+    }
+    for (const id of removedIds) this.remove(id);
+  }
+
+  /** Best rank first, and within a rank in the search's order. `total` is left out where counting would be slow. */
+  find(
+    search: ClientSearch,
+    today: string,
+    { after, most = Infinity }: { after?: Place; most?: number } = {},
+  ) {
+    const { q = '', sort = 'name' } = search;
+    const order = this.order(sort);
+    const rankOf = listingRanker(search, today);
+    const resumeAt = after ? this.firstAfter(sort, after.entry) : 0;
+    const matches: Place[] = [];
+    let total = 0;
+
+    // With no text, every match has the first rank.
+    for (const [rank, clues] of cluesByRank(q)
+      .slice(0, q ? undefined : 1)
+      .entries()) {
+      const candidates = this.candidates(clues);
+      if (!candidates.some(Boolean)) continue;
+      const from = !after || rank > after.rank ? 0 : rank === after.rank ? resumeAt : order.length;
+      for (let index = 0; index < order.length; index++) {
+        const slot = order[index] ?? 0;
+        if (!hasSlot(candidates, slot) || rankOf(this.at(slot)) !== rank) continue;
+        total += 1;
+        if (index >= from && matches.length < most) matches.push({ rank, entry: this.at(slot) });
+        if (q && matches.length === most && total > MOST_COUNTED) return { matches };
+      }
+    }
+    return { matches, total };
+  }
+
+  private candidates(clues: SearchClue[]): SlotSet {
+    return clues
+      .map(({ text, needles }) => this.grams[text].candidates(needles))
+      .reduce((either, set) => either.map((slots, at) => slots | (set[at] ?? 0)));
+  }
+
+  private at(slot: number): Entry {
+    return this.bySlot[slot] as Entry;
+  }
+
+  private order(sort: ClientSort): number[] {
+    const compare = (a: number, b: number) => CLIENT_ORDER[sort](this.at(a), this.at(b));
+    const order = this.orders.get(sort) ?? [...this.slotById.values()].sort(compare);
+    this.orders.set(sort, order);
+    return order;
+  }
+
+  private firstAfter(sort: ClientSort, place: ListingPlace): number {
+    const order = this.order(sort);
+    let [low, high] = [0, order.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (CLIENT_ORDER[sort](this.at(order[middle] ?? 0), place) > 0) high = middle;
+      else low = middle + 1;
+    }
+    return low;
+  }
+
+  /** Gives the slot that the client had. */
+  private remove(id: string): number | undefined {
+    const slot = this.slotById.get(id);
+    if (slot === undefined) return undefined;
+    this.slotById.delete(id);
+    for (const order of this.orders.values()) order.splice(order.indexOf(slot), 1);
+    return slot;
+  }
+}
