@@ -2,9 +2,9 @@ import { Caller, PASSWORD } from '@fleet/stand-ins/api';
 import { describe, expect, it, vi } from 'vitest';
 import { serverAddressSchema } from '../services/server-address';
 import { HELENE } from './testing/bodies';
-import { Device, LOSES_REPLIES, OFFLINE, ONLINE, useStandIn } from './testing/device';
+import { Device, LOSES_REPLIES, OFFLINE, ONLINE, standInForFile } from './testing/device';
 
-const server = useStandIn();
+const server = standInForFile();
 const PROFILE = { name: 'Azur', legalId: '1', address: 'Nice', invoicePrefix: 'AZ' };
 
 async function signedUp(email: string) {

@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { ApiError } from '../services/api-error';
 import { anInspection, inMarch } from './testing/bodies';
-import { Device, ONLINE, useStandIn, type Network } from './testing/device';
+import { Device, ONLINE, standInForFile, type Network } from './testing/device';
 
-const server = useStandIn();
+const server = standInForFile();
 const KINDS = ['vehicles', 'clients', 'bookings'] as const;
 
 const ACTS = [

@@ -1,6 +1,15 @@
-import type { Period } from './time';
+import { formatPeriod } from './date-text';
+import { periodOf, type Period } from './time';
 
 export const overlaps = (a: Period, b: Period): boolean => a.start < b.end && b.start < a.end;
+
+/** Names the booking in the way, in the same words on the server and on a phone that is offline. */
+export const overlapMessage = (
+  inTheWay: { clientName: string; start: string; end: string },
+  timeZone: string,
+  plate = 'this vehicle',
+): string =>
+  `Booking conflict: ${plate} is already booked by ${inTheWay.clientName}, ${formatPeriod(periodOf(inTheWay), timeZone)}.`;
 
 /** For one vehicle's uncancelled bookings: the sorted ids that each overlaps. Those with none are left out. */
 export function findOverlaps(bookings: readonly (Period & { id: string })[]): Map<string, string[]> {

@@ -1,4 +1,4 @@
-import { BOOKING_DEFAULTS } from '@fleet/domain';
+import { BOOKING_DEFAULTS, overlapMessage } from '@fleet/domain';
 import { useState } from 'react';
 import { ClientPicker } from '@/components/clients/ClientPicker';
 import { Card } from '@/components/kit/Card';
@@ -15,8 +15,7 @@ import type { Draft } from '@/hooks/useDraft';
 import { useNow } from '@/hooks/useNow';
 import { useToday } from '@/hooks/useToday';
 import type { Saved } from '@/hooks/useWrites';
-import { asApiError } from '@/services/api-error';
-import { bookingsInTheWay, overlapMessage, suggestSlot } from './availability';
+import { bookingsInTheWay, suggestSlot } from './availability';
 import { bookingFormSchema, type BookingValues } from './booking-form-schema';
 import { LiveTotal, PriceSection } from './PriceSection';
 import { ScheduleSection } from './ScheduleSection';
@@ -50,14 +49,9 @@ export function BookingForm({ draft, prefill, onSaved }: Props) {
   async function save(values: BookingValues) {
     const plate = vehicles.get(values.vehicleId)?.plate;
     // Offline, this is the only check there is until the booking is sent.
-    const inTheWay = bookingsInTheWay(bookings.values(), values, edited);
-    if (inTheWay.length > 0) throw new Error(overlapMessage(inTheWay, plate, timeZone));
-    try {
-      onSaved(await draft.save(values));
-    } catch (error) {
-      const { conflicts } = asApiError(error);
-      throw conflicts.length > 0 ? new Error(overlapMessage(conflicts, plate, timeZone)) : error;
-    }
+    const [inTheWay] = bookingsInTheWay(bookings.values(), values, edited);
+    if (inTheWay) throw new Error(overlapMessage(inTheWay, timeZone, plate));
+    onSaved(await draft.save(values));
   }
 
   return (

@@ -1,6 +1,5 @@
 import {
   dayAt,
-  formatPeriod,
   HOUR_MS,
   addDays,
   instantAt,
@@ -27,18 +26,6 @@ export function bookingsInTheWay(bookings: Iterable<Booking>, slot: Slot, edited
   return [...bookings]
     .filter((other) => other.id !== edited?.id && clash(slot, other) && !(edited && clash(edited, other)))
     .sort((a, b) => (a.start < b.start ? -1 : 1));
-}
-
-export function overlapMessage(
-  inTheWay: readonly Booking[],
-  plate: string | undefined,
-  timeZone: string,
-): string {
-  const named = inTheWay
-    .slice(0, 2)
-    .map((booking) => `${booking.clientName} (${formatPeriod(periodOf(booking), timeZone)})`);
-  const more = inTheWay.length > 2 ? `, and ${inTheWay.length - 2} more` : '';
-  return `Booking conflict: ${plate ?? 'this vehicle'} is already booked by ${named.join(' and ')}${more}.`;
 }
 
 /** Another booking that still has the vehicle out. */

@@ -1,4 +1,4 @@
-import type { Booking, InspectionKind } from '@fleet/domain';
+import { overlapMessage, type Booking, type InspectionKind } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDialogs } from '@/components/kit/useDialogs';
@@ -6,7 +6,7 @@ import { useCached, useCachedRecord } from '@/hooks/useCached';
 import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
 import { useWrites } from '@/hooks/useWrites';
-import { bookingsInTheWay, overlapMessage, stillOut } from './availability';
+import { bookingsInTheWay, stillOut } from './availability';
 
 type Action = 'confirm' | 'cancel' | 'delete';
 
@@ -60,8 +60,8 @@ export function useBookingActions(booking: Booking) {
     /** Also reinstates a cancelled booking, if its vehicle is still free. */
     confirm: () =>
       run('confirm', async () => {
-        const inTheWay = booking.status === 'cancelled' ? bookingsInTheWay(bookings.values(), booking) : [];
-        if (inTheWay.length > 0) throw new Error(overlapMessage(inTheWay, plate, format.timeZone));
+        const [inTheWay] = booking.status === 'cancelled' ? bookingsInTheWay(bookings.values(), booking) : [];
+        if (inTheWay) throw new Error(overlapMessage(inTheWay, format.timeZone, plate));
         await update('bookings', booking, { status: 'confirmed' });
       }),
 

@@ -9,7 +9,8 @@ import { BAR_LOOKS, grid, LANE_HEIGHT, ROW_PADDING } from './grid-styles';
 
 const LEAST_WIDTH = 8;
 const ROOM_FOR = { icon: 20, name: 58, source: 96 };
-const SLOP = { left: 6, right: 6 };
+/** Wider would leave no way to tap the free days beside a short booking. */
+const LEAST_TARGET = 28;
 
 function ConflictMark() {
   return (
@@ -29,6 +30,18 @@ export function BookingBar({ bar, plate, context }: { bar: Bar; plate: string; c
   const { box, ink } = BAR_LOOKS[status];
   const width = Math.max(LEAST_WIDTH, (to - from) * trackWidth - 1);
   const left = Math.min(from * trackWidth, trackWidth - width);
+  const growth = Math.max(0, LEAST_TARGET - width) / 2;
+  const paddingLeft = Math.max(0, Math.min(growth, left - bar.roomFrom * trackWidth));
+  const paddingRight = Math.max(
+    0,
+    Math.min(2 * growth - paddingLeft, bar.roomTo * trackWidth - left - width),
+  );
+  const target = {
+    left: left - paddingLeft,
+    width: paddingLeft + width + paddingRight,
+    paddingLeft,
+    paddingRight,
+  };
   const isImported = booking.source === 'platform';
   const inConflict = booking.conflictsWith.length > 0;
   const hasName = width >= ROOM_FOR.name;
@@ -44,13 +57,12 @@ export function BookingBar({ bar, plate, context }: { bar: Bar; plate: string; c
     <Pressable
       role="button"
       aria-label={[...spoken, ...(inConflict ? ['conflict'] : [])].join(', ')}
-      hitSlop={SLOP}
       onPress={() => openBooking(booking.id)}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
       style={[
         grid.barTarget,
-        { left, width, top: ROW_PADDING + lane * LANE_HEIGHT, opacity: pressed ? 0.6 : 1 },
+        { ...target, top: ROW_PADDING + lane * LANE_HEIGHT, opacity: pressed ? 0.6 : 1 },
       ]}
     >
       <View style={grid.backing}>
@@ -71,9 +83,9 @@ export function BookingBar({ bar, plate, context }: { bar: Bar; plate: string; c
           )}
           {isImported && width >= ROOM_FOR.source && <Icon name={PLATFORM_ICON} size={12} color={ink} />}
         </View>
+        {isImported && <View style={grid.platformMark} />}
+        {inConflict && <ConflictMark />}
       </View>
-      {isImported && <View style={grid.platformMark} />}
-      {inConflict && <ConflictMark />}
     </Pressable>
   );
 }

@@ -34,7 +34,7 @@ export const Legend = memo(function Legend() {
         </Entry>
       ))}
       <Entry label="Imported">
-        <View className="h-[17px] w-5 items-center">
+        <View className="mb-1 w-5 items-center">
           <Icon name={PLATFORM_ICON} size={11} color={palette.platform} />
           <View style={grid.platformMark} />
         </View>

@@ -57,7 +57,7 @@ export const grid = StyleSheet.create({
   barText: { flex: 1, fontSize: 12, fontWeight: '700' },
   platformMark: {
     position: 'absolute',
-    bottom: 1,
+    bottom: -4,
     left: 2,
     right: 2,
     height: 3,
@@ -66,8 +66,8 @@ export const grid = StyleSheet.create({
   },
   conflictMark: {
     position: 'absolute',
-    top: 0,
-    right: -2,
+    top: -6,
+    right: -3,
     width: 17,
     height: 17,
     alignItems: 'center',

@@ -3,11 +3,11 @@ import { Caller, formWith } from '@fleet/stand-ins/api';
 import { describe, expect, it } from 'vitest';
 import { aBooking } from '../../testing/records';
 import { HELENE } from '../testing/bodies';
-import { Device, OFFLINE, ONLINE, useStandIn } from '../testing/device';
+import { Device, OFFLINE, ONLINE, standInForFile } from '../testing/device';
 import { BUILT_IN_RULES, listedRows } from './local-lists';
 import { bookingsRead, listRead, loadNextPage, type Listing } from './questions';
 
-const server = useStandIn();
+const server = standInForFile();
 const MARCH = periodOfMonth('2025-03', 'Europe/Paris');
 const listingAt = (phone: Device, address: string) =>
   phone.workspace.source.cache.state.answers.get(address) as Listing;

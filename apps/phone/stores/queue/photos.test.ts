@@ -1,9 +1,9 @@
 import { Caller } from '@fleet/stand-ins/api';
 import { expect, it, vi } from 'vitest';
 import { anInspection, HELENE } from '../testing/bodies';
-import { Device, OFFLINE, ONLINE, useStandIn } from '../testing/device';
+import { Device, OFFLINE, ONLINE, standInForFile } from '../testing/device';
 
-const server = useStandIn();
+const server = standInForFile();
 const isUpload = (request: string) => request.endsWith('/photos');
 const eventually = (check: () => void) => vi.waitFor(check, { timeout: 30_000 });
 

@@ -1,9 +1,9 @@
 import { Caller } from '@fleet/stand-ins/api';
 import { describe, expect, it, vi } from 'vitest';
 import { anInspection, HELENE, inMarch } from '../testing/bodies';
-import { Device, LOSES_REPLIES, OFFLINE, ONLINE, useStandIn } from '../testing/device';
+import { Device, LOSES_REPLIES, OFFLINE, ONLINE, standInForFile } from '../testing/device';
 
-const server = useStandIn();
+const server = standInForFile();
 
 async function agency(timing = {}) {
   const owner = await Caller.newOwner(server().url);

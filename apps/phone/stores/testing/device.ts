@@ -115,7 +115,7 @@ export class Device {
 }
 
 /** One server for the file; each test makes its own business. */
-export function useStandIn(): () => ApiStandIn {
+export function standInForFile(): () => ApiStandIn {
   let server: ApiStandIn;
   beforeAll(async () => void (server = await startApiStandIn()));
   afterEach(async () => {

@@ -1,4 +1,4 @@
-import { findOverlaps, formatPeriod, mostAtOnce, overlaps, periodOf, type Period } from '@fleet/domain';
+import { findOverlaps, mostAtOnce, overlapMessage, overlaps, type Period } from '@fleet/domain';
 import { inBatches, letOthersRun } from '../db/batches';
 import type { Write } from '../db/scope';
 import { forbiddenByRule, Refusal } from '../errors';
@@ -70,7 +70,7 @@ export async function refuseNewOverlap(
   if (!first) return;
 
   const { plate } = await tx.get('vehicles', after.vehicleId);
-  const when = formatPeriod(periodOf(first), tx.business.timeZone);
-  const message = `Booking conflict: ${plate} is already booked by ${first.clientName}, ${when}.`;
-  throw new Refusal(409, 'booking_conflict', message, { conflicts });
+  throw new Refusal(409, 'booking_conflict', overlapMessage(first, tx.business.timeZone, plate), {
+    conflicts,
+  });
 }
