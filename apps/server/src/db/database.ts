@@ -1,4 +1,4 @@
-import { sql, type Kysely } from 'kysely';
+import { sql, type Kysely, type RawBuilder } from 'kysely';
 import { notFound } from '../errors';
 import { migrate, type Engine } from './migrate';
 import { kyselyOnPostgres } from './postgres';
@@ -36,11 +36,30 @@ export class Database {
     work: (tx: Write) => Promise<Result>,
     actor: Actor | null = null,
   ): Promise<Result> {
+    return this.locked(
+      businessId,
+      (now) => sql`case when clock < ${now} then ${now} else clock + 1 end`,
+      work,
+      actor,
+    );
+  }
+
+  /** The same lock with the clock left alone, for bookkeeping that no device follows. */
+  writeUnseen<Result>(businessId: string, work: (tx: Write) => Promise<Result>): Promise<Result> {
+    return this.locked(businessId, () => sql`clock`, work, null);
+  }
+
+  private locked<Result>(
+    businessId: string,
+    nextClock: (now: number) => RawBuilder<number>,
+    work: (tx: Write) => Promise<Result>,
+    actor: Actor | null,
+  ): Promise<Result> {
     return this.writer.transaction().execute(async (transaction) => {
       const now = this.now();
       const business = await transaction
         .updateTable('businesses')
-        .set({ clock: sql`case when clock < ${now} then ${now} else clock + 1 end` })
+        .set({ clock: nextClock(now) })
         .where('id', '=', businessId)
         .returningAll()
         .executeTakeFirst();

@@ -1,3 +1,6 @@
 import type { Api } from '../http/api';
+import { syncRoutes } from './sync-routes';
 
-export function platformRoutes(_api: Api): void {}
+export function platformRoutes(api: Api): void {
+  syncRoutes(api);
+}

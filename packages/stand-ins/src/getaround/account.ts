@@ -70,6 +70,11 @@ export class Account {
   readonly cancelled = new Set<number>();
   private lastId = 700_000;
 
+  clear(): void {
+    const { cars, users, rentals, checkins, checkouts, invoices, cancelled } = this;
+    for (const records of [cars, users, rentals, checkins, checkouts, invoices, cancelled]) records.clear();
+  }
+
   addCar({ id = ++this.lastId, ...given }: Partial<Car> = {}): Car {
     const plate_number = `GA-${id}-FR`;
     const usual = { state: 'active', brand: 'Renault', model: 'Clio', display_address: 'Lyon' };

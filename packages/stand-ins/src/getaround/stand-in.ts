@@ -35,10 +35,10 @@ export interface Fault {
 export class GetaroundStandIn extends Account implements Reading {
   /** For `GETAROUND_URL`. */
   url = '';
-  token: string;
-  webhookSecret: string;
-  dateFilter: Reading['dateFilter'];
-  cancelledRentals: Reading['cancelledRentals'];
+  token = '';
+  webhookSecret = '';
+  dateFilter: Reading['dateFilter'] = 'booked';
+  cancelledRentals: Reading['cancelledRentals'] = 'kept';
   /** Every request so far; `path` is what follows `/owner/v1`, without the query. */
   requests: { path: string; at: number }[] = [];
   private faults: (Fault & { after: number; times: number })[] = [];
@@ -46,6 +46,15 @@ export class GetaroundStandIn extends Account implements Reading {
 
   constructor(private readonly options: GetaroundOptions) {
     super();
+    this.reset();
+  }
+
+  /** Back to how it started. */
+  reset(): void {
+    const { options } = this;
+    this.clear();
+    this.heal();
+    this.requests = [];
     this.token = options.token ?? 'stand-in-token';
     this.webhookSecret = options.webhookSecret ?? 'stand-in-webhook-secret';
     this.dateFilter = options.dateFilter ?? 'booked';
