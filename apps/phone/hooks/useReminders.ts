@@ -5,6 +5,8 @@ import { useNow } from './useNow';
 import { usePagedList } from './usePagedList';
 import { useVehicles } from './useVehicles';
 
+export { recordOf } from '@/stores/alerts';
+
 const RENTALS_OUT = { status: 'active', order: 'oldest' };
 
 /** The whole fleet and every rental that is out: all that a reminder can be about. */

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { HeaderBanner } from '@/components/kit/HeaderFrame';
+import { ReminderNotifications } from '@/components/reminders/ReminderNotifications';
 import { useSession } from '@/hooks/useSession';
 import { navigationTheme } from '@/theme/navigation-theme';
 import { linksFor } from './links';
@@ -39,6 +40,7 @@ export function RootNavigator() {
             <Stack.Screen key={name} name={name} component={screen} />
           ))}
         </Stack.Navigator>
+        <ReminderNotifications />
       </NavigationContainer>
     </HeaderBanner>
   );

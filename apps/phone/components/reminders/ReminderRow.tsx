@@ -1,6 +1,7 @@
 import { reminderText, type Reminder } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useBusiness } from '@/hooks/useBusiness';
+import { recordOf } from '@/hooks/useReminders';
 import { SettingsRow } from '../kit/SettingsRow';
 
 const ICONS = { return: 'key-outline', service: 'build-outline', insurance: 'shield-outline' } as const;
@@ -8,13 +9,14 @@ const ICONS = { return: 'key-outline', service: 'build-outline', insurance: 'shi
 export function ReminderRow({ reminder }: { reminder: Reminder }) {
   const { navigate } = useNavigation();
   const { title, detail } = reminderText(reminder, useBusiness().timeZone);
+  const { page, id } = recordOf(reminder);
   return (
     <SettingsRow
       icon={ICONS[reminder.kind]}
       tone={reminder.overdue ? 'danger' : 'warning'}
       title={title}
       caption={detail}
-      onPress={() => navigate(reminder.kind === 'return' ? 'Booking' : 'Vehicle', { id: reminder.recordId })}
+      onPress={() => navigate(page, { id })}
     />
   );
 }

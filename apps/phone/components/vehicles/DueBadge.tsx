@@ -1,4 +1,4 @@
-import type { DueDate } from '@fleet/domain';
+import { formatDaysLeft, type DueDate } from '@fleet/domain';
 import { Badge } from '../kit/Badge';
 
 const WORDS = {
@@ -9,6 +9,5 @@ const WORDS = {
 export function DueBadge({ due: { kind, daysLeft } }: { due: DueDate }) {
   const { icon, coming, passed } = WORDS[kind];
   if (daysLeft < 0) return <Badge tone="danger" icon={icon} label={passed} />;
-  const when = ['today', 'tomorrow'][daysLeft] ?? `in ${daysLeft} days`;
-  return <Badge tone="warning" icon={icon} label={`${coming} ${when}`} />;
+  return <Badge tone="warning" icon={icon} label={`${coming} ${formatDaysLeft(daysLeft)}`} />;
 }

@@ -1,3 +1,4 @@
+import { TeamScreen } from '@/screens/pages/team/TeamScreen';
 import type { Pages } from '../subject';
 
 export type TeamParams = {
@@ -5,5 +6,5 @@ export type TeamParams = {
 };
 
 export const teamPages: Pages<TeamParams> = {
-  Team: { path: 'team', ownerOnly: true },
+  Team: { path: 'team', ownerOnly: true, screen: TeamScreen },
 };

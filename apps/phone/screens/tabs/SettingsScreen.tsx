@@ -8,6 +8,7 @@ import { Screen } from '@/components/kit/Screen';
 import { SettingsGroup } from '@/components/kit/SettingsGroup';
 import { SettingsRow } from '@/components/kit/SettingsRow';
 import { Text } from '@/components/kit/Text';
+import { NotificationSetting } from '@/components/reminders/NotificationSetting';
 import { useSession } from '@/hooks/useSession';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
@@ -59,6 +60,7 @@ export function SettingsScreen() {
         )}
       </SettingsGroup>
       <SettingsGroup label="This device">
+        <NotificationSetting />
         <SettingsRow
           icon="cloud-upload-outline"
           tone={pending + notSaved > 0 ? 'warning' : 'success'}

@@ -2,6 +2,8 @@ import { randomInt, randomUUID } from 'node:crypto';
 import {
   compactKey,
   DAY_MS,
+  INVITATION_DAYS,
+  invitationLink,
   toIso,
   type Invitation,
   type Member,
@@ -17,7 +19,6 @@ import type { Services } from '../services';
 import { hashToken, type Secrets } from '../storage/secrets';
 import type { MemberRow } from './tables';
 
-const INVITATION_DAYS = 14;
 // No 0, O, 1 or I: the code may be read out over the phone.
 const CODE_LETTERS = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 const NO_INVITATION = { inviteHash: null, sealedInvite: null };
@@ -78,7 +79,7 @@ export async function mailInvitation(
     subject: `Join ${scope.business.name} on Fleet Manager`,
     paragraphs: [
       `You are invited to work with ${scope.business.name}. Open this link within ${INVITATION_DAYS} days:`,
-      `${publicUrl()}/app/sign-up?${new URLSearchParams({ inviteCode, email })}`,
+      invitationLink(publicUrl(), email, inviteCode),
       `Or sign up in the app with this address and the invitation code ${inviteCode}`,
     ],
   });
