@@ -29,18 +29,7 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'BE', languageTag: 'fr-BE' }],
 }));
 
-jest.mock('expo-notifications', () => ({
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  AndroidImportance: { DEFAULT: 5 },
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(async () => null),
-  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
-  scheduleNotificationAsync: jest.fn(async () => 'scheduled'),
-  getAllScheduledNotificationsAsync: jest.fn(async () => []),
-  cancelScheduledNotificationAsync: jest.fn(async () => {}),
-  cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
-}));
+jest.mock('expo-notifications', () => require('./fake-notifications').fakeNotifications);
 
 // The real icon loads its font after mounting, which would update every screen outside a test's control.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
