@@ -3,12 +3,19 @@ import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { Badge } from '../kit/Badge';
 
+interface Props {
+ client: Client;
+ /** For a page that spells the warnings out. */
+ withoutWarnings?: boolean;
+}
+
 /** Draws nothing for a client with nothing to remark on. */
-export function ClientBadges({ client }: { client: Client }) {
+export function ClientBadges({ client, withoutWarnings = false }: Props) {
   const { timeZone, money } = useFormat();
-  const { doNotRent, rentingNow, archived, fromPlatform, totals } = client;
-  const licence = archived ? null : licenceWarning(client, { timeZone });
-  const owes = totals.owed > 0;
+  const { rentingNow, archived, fromPlatform, totals } = client;
+  const doNotRent = !withoutWarnings && client.doNotRent;
+ const licence = archived || withoutWarnings ? null : licenceWarning(client, { timeZone });
+  const owes = !withoutWarnings && totals.owed > 0;
   if (!(doNotRent || licence || owes || rentingNow || fromPlatform || archived)) return null;
   return (
     <View className="flex-row flex-wrap gap-1.5">

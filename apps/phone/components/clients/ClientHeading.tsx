@@ -1,25 +1,23 @@
 import { fullName, type Client } from '@fleet/domain';
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { Avatar } from '../kit/Avatar';
 import { Text } from '../kit/Text';
 import { contactLine, toneOf } from './wording';
 
-export function ClientHeading({ client, trailing }: { client: Client; trailing?: ReactNode }) {
+export function ClientHeading({ client, inFull = false }: { client: Client; inFull?: boolean }) {
   const format = useFormat();
   return (
     <View className="flex-row items-center gap-3">
       <Avatar name={fullName(client)} tone={toneOf(client)} />
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={inFull ? undefined : 2}>
           {fullName(client)}
         </Text>
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={inFull ? undefined : 1}>
           {contactLine(client, format)}
         </Text>
       </View>
-      {trailing}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { DUPLICATE_REASON_LABELS, type Client, type DuplicateReason } from '@fleet/domain';
+import { DUPLICATE_REASON_LABELS, type Client, type DuplicateReason, type MergeField, type MergeValues } from '@fleet/domain';
 import type { Format } from '@/hooks/useFormat';
 import type { Tone } from '@/theme/tones';
 
@@ -16,6 +16,13 @@ export const contactLine = (client: Client, format: Format): string =>
 
 export const reasonsLine = (reasons: readonly DuplicateReason[]): string =>
   joined(reasons.map((reason) => DUPLICATE_REASON_LABELS[reason]));
+
+export function fieldText(values: MergeValues, field: MergeField, format: Format): string {
+  const value = values[field];
+  if (!value) return '';
+  if (field === 'birthDate' || field === 'licenceExpiry') return format.day(value);
+  return field === 'phone' ? format.phone(value) : value;
+}
 
 export function toneOf(client: Client): Tone {
   if (client.doNotRent) return 'danger';

@@ -1,0 +1,47 @@
+import {
+  EARNING_STATUSES,
+  UPCOMING_STATUSES,
+  type BookingStatus,
+  type Client,
+  type InvoiceStatus,
+} from '@fleet/domain';
+import type { Format } from '@/hooks/useFormat';
+import { formatCount } from './wording';
+
+interface Total {
+  label: string;
+  /** What it adds up, in the user's words. */
+  definition: string;
+  rows: { statuses: readonly BookingStatus[] } | { invoices: InvoiceStatus };
+}
+
+const rentals = { statuses: EARNING_STATUSES };
+
+export const TOTALS = {
+  spent: { label: 'Total spent', definition: 'Active and completed bookings, VAT included.', rows: rentals },
+  rentals: { label: 'Rentals', definition: 'Active and completed bookings.', rows: rentals },
+  days: { label: 'Days', definition: 'Each started day of a rental counts as one.', rows: rentals },
+  upcoming: {
+    label: 'Upcoming',
+    definition: 'Pending and confirmed bookings, VAT included.',
+    rows: { statuses: UPCOMING_STATUSES },
+  },
+  paid: { label: 'Paid', definition: 'Invoices marked paid.', rows: { invoices: 'paid' } },
+  owed: { label: 'Owed', definition: 'Invoices issued and not yet paid.', rows: { invoices: 'issued' } },
+} satisfies Record<string, Total>;
+export type TotalName = keyof typeof TOTALS;
+
+export const isTotalName = (name: string): name is TotalName => Object.keys(TOTALS).includes(name);
+
+/** A total as a tile shows it. `days` is unknown until the history has been summed. */
+export function tileOf(name: TotalName, { totals }: Client, days: number | undefined, { money }: Format) {
+  const { label } = TOTALS[name];
+  if (name === 'days') return { label, value: days === undefined ? '—' : formatCount(days) };
+  if (name === 'rentals') return { label, value: formatCount(totals.rentals) };
+  return {
+    label,
+    value: money(totals[name]),
+    caption: name === 'spent' ? `${money(totals.spentExVat)} excl. VAT` : undefined,
+    tone: name === 'owed' && totals.owed > 0 ? ('warning' as const) : undefined,
+  };
+}
