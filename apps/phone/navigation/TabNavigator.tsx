@@ -4,6 +4,7 @@ import { AccountMenu } from '@/components/account/AccountMenu';
 import { Icon } from '@/components/kit/Icon';
 import { TabHeader } from '@/components/kit/TabHeader';
 import { useBusiness } from '@/hooks/useBusiness';
+import { useClientsAtHand } from '@/hooks/useClientsAtHand';
 import { palette } from '@/theme/palette';
 import { HeaderBell } from './pages/platform';
 import { tabs } from './registry';
@@ -14,6 +15,7 @@ const BAR_HEIGHT = 62;
 
 export function TabNavigator() {
   const business = useBusiness();
+  useClientsAtHand();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator

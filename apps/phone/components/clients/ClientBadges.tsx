@@ -4,9 +4,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { Badge } from '../kit/Badge';
 
 interface Props {
- client: Client;
- /** For a page that spells the warnings out. */
- withoutWarnings?: boolean;
+  client: Client;
+  /** For a page that spells the warnings out. */
+  withoutWarnings?: boolean;
 }
 
 /** Draws nothing for a client with nothing to remark on. */
@@ -14,7 +14,7 @@ export function ClientBadges({ client, withoutWarnings = false }: Props) {
   const { timeZone, money } = useFormat();
   const { rentingNow, archived, fromPlatform, totals } = client;
   const doNotRent = !withoutWarnings && client.doNotRent;
- const licence = archived || withoutWarnings ? null : licenceWarning(client, { timeZone });
+  const licence = archived || withoutWarnings ? null : licenceWarning(client, { timeZone });
   const owes = !withoutWarnings && totals.owed > 0;
   if (!(doNotRent || licence || owes || rentingNow || fromPlatform || archived)) return null;
   return (

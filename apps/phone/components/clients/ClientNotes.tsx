@@ -15,7 +15,9 @@ export function ClientNotes({ notes }: { notes: string }) {
       <Text selectable numberOfLines={isLong && !open ? SHORT.lines : undefined}>
         {notes}
       </Text>
-      {isLong && <Button variant="link" label={open ? 'Show less' : 'Show all'} onPress={() => setOpen(!open)} />}
+      {isLong && (
+        <Button variant="link" label={open ? 'Show less' : 'Show all'} onPress={() => setOpen(!open)} />
+      )}
     </View>
   );
 }

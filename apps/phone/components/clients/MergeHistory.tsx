@@ -33,7 +33,9 @@ export function MergeHistory({ clientId }: { clientId: string }) {
           tone="neutral"
           title={merge.otherName}
           caption={joined([dayOf(merge.at), merge.by, !merge.canUndo && 'undo the newer merge first'])}
-          trailing={merge.canUndo && <Button compact variant="secondary" label="Undo" onPress={() => undo(merge)} />}
+          trailing={
+            merge.canUndo && <Button compact variant="secondary" label="Undo" onPress={() => undo(merge)} />
+          }
         />
       ))}
     </SettingsGroup>

@@ -25,7 +25,11 @@ export function MergeOutcome({ preview, values }: { preview: MergePreview; value
           }}
         />
         {MERGE_FIELDS.filter((field) => values[field]).map((field) => (
-          <DetailRow key={field} label={CLIENT_FIELD_LABELS[field]} value={fieldText(values, field, format)} />
+          <DetailRow
+            key={field}
+            label={CLIENT_FIELD_LABELS[field]}
+            value={fieldText(values, field, format)}
+          />
         ))}
         {notes ? <ClientNotes notes={notes} /> : null}
         {mark && <Notice kind="error" icon="ban" title="The do-not-rent mark stays" message={mark.reason} />}

@@ -11,7 +11,11 @@ interface Props<Value extends string> {
 /** Switches between the parts of a page. */
 export function Segments<Value extends string>({ label, options, value, onChange }: Props<Value>) {
   return (
-    <View role="tablist" aria-label={label} className="flex-row overflow-hidden rounded-field border border-line bg-card">
+    <View
+      role="tablist"
+      aria-label={label}
+      className="flex-row overflow-hidden rounded-field border border-line bg-card"
+    >
       {options.map((option) => (
         <Pressable
           key={option}

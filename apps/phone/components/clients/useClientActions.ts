@@ -35,7 +35,8 @@ export function useClientActions(client: Client) {
         confirmLabel: 'Delete',
         danger: true,
       });
-      if (isSure && (await attempt(() => writes.remove('clients', id), 'Client deleted'))) navigation.goBack();
+      if (isSure && (await attempt(() => writes.remove('clients', id), 'Client deleted')))
+        navigation.goBack();
     },
 
     async liftMark() {

@@ -5,5 +5,8 @@ export function useUndoMerge() {
   const { call } = useOnline();
   const { attempt } = useDialogs();
   return (mergeId: string) =>
-    attempt(() => call('POST', `/client-merges/${mergeId}/undo`, { what: 'Undoing a merge' }), 'Merge undone');
+    attempt(
+      () => call('POST', `/client-merges/${mergeId}/undo`, { what: 'Undoing a merge' }),
+      'Merge undone',
+    );
 }

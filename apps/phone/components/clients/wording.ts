@@ -1,4 +1,10 @@
-import { DUPLICATE_REASON_LABELS, type Client, type DuplicateReason, type MergeField, type MergeValues } from '@fleet/domain';
+import {
+  DUPLICATE_REASON_LABELS,
+  type Client,
+  type DuplicateReason,
+  type MergeField,
+  type MergeValues,
+} from '@fleet/domain';
 import type { Format } from '@/hooks/useFormat';
 import type { Tone } from '@/theme/tones';
 

@@ -40,7 +40,9 @@ export function ClientsScreen() {
         action: { label: 'Add a client', icon: 'add', onPress: add },
       };
     }
-    const empty = q ? noMatch(search.deviceOnly) : ({ icon: 'funnel-outline', title: 'Nobody here' } as const);
+    const empty = q
+      ? noMatch(search.deviceOnly)
+      : ({ icon: 'funnel-outline', title: 'Nobody here' } as const);
     const action = filter
       ? { label: q ? 'Search all clients' : 'Show all', onPress: () => setFilter(undefined) }
       : { label: 'Search the archive', onPress: () => setFilter('archived') };

@@ -20,7 +20,10 @@ export const clientsAtHandRead = ({ api, cache }: Source): Read => ({
     const loadedAt = Number(cache.state.answers.get(KEY) ?? 0);
     if (Date.now() - loadedAt < DAY_MS) return;
     const pages = await Promise.all(QUERIES.map((query) => api<ClientList>('GET', '/clients', { query })));
-    cache.keep('clients', pages.flatMap(({ items }) => items));
+    cache.keep(
+      'clients',
+      pages.flatMap(({ items }) => items),
+    );
     cache.remember(KEY, Date.now());
   },
 });

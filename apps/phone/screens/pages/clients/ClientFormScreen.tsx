@@ -8,7 +8,10 @@ import { useDialogs } from '@/components/kit/useDialogs';
 import { useDraft, type Draft } from '@/hooks/useDraft';
 import type { PageProps } from '@/navigation/routes';
 
-function ClientForm({ draft, navigation }: { draft: Draft<'clients'> } & Pick<PageProps<'ClientForm'>, 'navigation'>) {
+function ClientForm({
+  draft,
+  navigation,
+}: { draft: Draft<'clients'> } & Pick<PageProps<'ClientForm'>, 'navigation'>) {
   const { notify } = useDialogs();
   const form = useZodForm(clientFormSchema, { ...blankClient(), ...draft.initial });
 

@@ -46,7 +46,12 @@ export function ClientImportScreen({ navigation }: PageProps<'ClientImport'>) {
     isDone || changes === 0 ? (
       <Button label="Done" onPress={navigation.goBack} />
     ) : (
-      <Button icon="checkmark" label={`Import ${counted(changes, 'client')}`} busy={file.busy} onPress={file.commit} />
+      <Button
+        icon="checkmark"
+        label={`Import ${counted(changes, 'client')}`}
+        busy={file.busy}
+        onPress={file.commit}
+      />
     );
 
   return (

@@ -61,7 +61,9 @@ function ClientPage({ client, refresh }: { client: Client; refresh: () => Promis
         header={(figures) => (
           <>
             <ClientWarnings clientId={id} />
-            {erased && <Notice message="Their personal details were erased. Amounts and invoices are kept." />}
+            {erased && (
+              <Notice message="Their personal details were erased. Amounts and invoices are kept." />
+            )}
             <ClientProfile client={client} />
             <ClientTotalTiles client={client} days={figures?.days} />
             <DuplicatesLink count={pairs.data?.total ?? 0} clientId={id} />

@@ -19,7 +19,10 @@ const ALL_TIME = { from: null, to: null };
 
 const periodSchema = z
   .object({ from: field.day.nullable(), to: field.day.nullable() })
-  .transform(({ from, to }): z.input<typeof statementQuery> => ({ from: from ?? undefined, to: to ?? undefined }))
+  .transform(({ from, to }): z.input<typeof statementQuery> => ({
+    from: from ?? undefined,
+    to: to ?? undefined,
+  }))
   .pipe(statementQuery);
 
 function usualPeriods(today: string) {
