@@ -3,10 +3,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AccountMenu } from '@/components/account/AccountMenu';
 import { Icon } from '@/components/kit/Icon';
 import { TabHeader } from '@/components/kit/TabHeader';
+import { Bell } from '@/components/platform/inbox/Bell';
+import { useAutoSync } from '@/hooks/useAutoSync';
 import { useBusiness } from '@/hooks/useBusiness';
 import { useClientsAtHand } from '@/hooks/useClientsAtHand';
 import { palette } from '@/theme/palette';
-import { HeaderBell } from './pages/platform';
 import { tabs } from './registry';
 import { ScreenBoundary } from './ScreenBoundary';
 
@@ -17,6 +18,7 @@ export function TabNavigator() {
   const business = useBusiness();
   useClientsAtHand();
   const { bottom } = useSafeAreaInsets();
+  useAutoSync();
   return (
     <Tabs.Navigator
       screenLayout={({ children }) => <ScreenBoundary inTab>{children}</ScreenBoundary>}
@@ -47,7 +49,7 @@ export function TabNavigator() {
             ),
             header: () => (
               <TabHeader title={name} caption={business.name} wide={wide}>
-                {HeaderBell && <HeaderBell />}
+                <Bell />
                 <AccountMenu />
               </TabHeader>
             ),

@@ -5,8 +5,8 @@ const AT_FIRST = 5;
 const STEP = 20;
 
 /** For rows inside a list's header, which is not virtualised: the first few, and a button for more. */
-export function useShowMore<Item>(items: readonly Item[]) {
-  const [count, setCount] = useState(AT_FIRST);
+export function useShowMore<Item>(items: readonly Item[], atFirst = AT_FIRST) {
+  const [count, setCount] = useState(atFirst);
   const hidden = items.length - count;
   const label = hidden > STEP ? `Show ${STEP} more of ${hidden}` : `Show ${hidden} more`;
   return {

@@ -11,6 +11,7 @@ import { ErrorState } from '@/components/kit/ErrorState';
 import { LoadingState } from '@/components/kit/LoadingState';
 import { Screen } from '@/components/kit/Screen';
 import { Text } from '@/components/kit/Text';
+import { PlatformWarning } from '@/components/platform/PlatformWarning';
 import type { ReadState } from '@/hooks/useRead';
 import { useVehicles } from '@/hooks/useVehicles';
 
@@ -43,6 +44,7 @@ export function CalendarScreen() {
   if (vehicles.length === 0) {
     return (
       <Screen onRefresh={fleet.refresh}>
+        <PlatformWarning />
         <NoVehicles {...fleet} />
       </Screen>
     );
@@ -50,6 +52,7 @@ export function CalendarScreen() {
 
   return (
     <Screen wide scroll={false}>
+      <PlatformWarning className="px-gutter pb-2" />
       <TodayStrip vehicles={vehicles} byVehicle={byVehicle} />
       <PeriodBar
         span={span}

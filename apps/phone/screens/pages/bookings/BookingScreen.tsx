@@ -12,6 +12,7 @@ import { Button } from '@/components/kit/Button';
 import { IconButton } from '@/components/kit/IconButton';
 import { Page } from '@/components/kit/Page';
 import { PendingPage } from '@/components/kit/PendingPage';
+import { PlatformSection } from '@/components/platform/PlatformSection';
 import { useRecord } from '@/hooks/useRecord';
 import type { PageProps } from '@/navigation/routes';
 
@@ -30,6 +31,7 @@ function BookingPage({ booking, onRefresh }: { booking: Booking; onRefresh: () =
       <BookingWarnings booking={booking} />
       <PartiesCard booking={booking} />
       <AmountsCard booking={booking} />
+      <PlatformSection booking={booking} />
       <DetailsCard booking={booking} />
       <CancelAndDelete booking={booking} actions={actions} />
     </Page>

@@ -1,0 +1,51 @@
+import type { Booking } from '@fleet/domain';
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, View } from 'react-native';
+import { SourceBadge, StatusBadge } from '@/components/bookings/badges';
+import { Text } from '@/components/kit/Text';
+import { useFormat } from '@/hooks/useFormat';
+
+function Side({ booking }: { booking: Booking }) {
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const facts = {
+    From: format.instant(booking.start),
+    To: format.instant(booking.end),
+    Total: format.money(booking.totalIncVat),
+    ...(booking.invoice && { Invoice: booking.invoice.number }),
+  };
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigate('Booking', { id: booking.id })}
+      className="flex-1 basis-0 gap-2 rounded-[20px] border border-line bg-card p-3 active:bg-raised"
+    >
+      <SourceBadge booking={booking} />
+      <Text variant="strong" numberOfLines={1}>
+        {booking.clientName}
+      </Text>
+      {Object.entries(facts).map(([label, value]) => (
+        <View key={label}>
+          <Text variant="label">{label}</Text>
+          <Text variant="caption" tone="ink">
+            {value}
+          </Text>
+        </View>
+      ))}
+      <View className="mt-auto pt-1">
+        <StatusBadge booking={booking} />
+      </View>
+    </Pressable>
+  );
+}
+
+/** Two bookings with their facts on the same lines. Each opens its page. */
+export function SideBySide({ pair }: { pair: readonly Booking[] }) {
+  return (
+    <View className="flex-row gap-2.5">
+      {pair.map((booking) => (
+        <Side key={booking.id} booking={booking} />
+      ))}
+    </View>
+  );
+}
