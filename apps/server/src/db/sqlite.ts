@@ -34,7 +34,8 @@ export function kyselyOnSqlite(connection: Sqlite.Database): Kysely<Tables> {
     memoMethod: (text) => connection.prepare(text),
   });
   const database: SqliteDatabase = {
-    prepare: (text) => statements.memo(text),
+    // On a full disk SQLite rolls back by itself, and a second rollback would hide the cause with its own error.
+    prepare: (text) => statements.memo(text === 'rollback' && !connection.inTransaction ? 'select 1' : text),
     close: () => connection.close(),
   };
   return new Kysely({ dialect: new SqliteDialect({ database }) });

@@ -1,9 +1,11 @@
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Settings } from '../settings';
+import { MOST_JSON_BYTES, parseJsonBodies } from './json-bodies';
 import { publishOpenApi } from './openapi';
+import { closeGently } from './shutdown';
 import type { UploadSpec } from './transfers';
 
 declare module 'fastify' {
@@ -12,8 +14,6 @@ declare module 'fastify' {
     upload?: UploadSpec<unknown>;
   }
 }
-
-export const MOST_JSON_BYTES = 256 * 1024;
 
 const OWN_ORIGIN_ONLY = {
   defaultSrc: ["'self'"],
@@ -28,25 +28,14 @@ const OWN_ORIGIN_ONLY = {
   frameAncestors: ["'none'"],
 };
 
-function parseJsonBodies(app: FastifyInstance): void {
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.removeContentTypeParser(['application/json', 'text/plain']);
-  app.addContentTypeParser<Buffer>(
-    ['application/json', 'text/plain', 'application/x-www-form-urlencoded'],
-    { parseAs: 'buffer' },
-    (request, bytes, done) => {
-      if (request.routeOptions.config.rawBody) done(null, bytes);
-      // Many clients name a content type on a request that has no body.
-      else if (bytes.length === 0) done(null, undefined);
-      else parseJson(request, bytes.toString(), done);
-    },
-  );
-}
-
 export async function createApp(settings: Settings): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: MOST_JSON_BYTES,
     trustProxy: settings.TRUST_PROXY ?? false,
+    frameworkErrors: (error, _request, reply) =>
+      (reply as FastifyReply)
+        .status(400)
+        .send({ error: { code: 'invalid', message: `This address cannot be read (${error.code}).` } }),
     // Long enough for a photo on a bad signal.
     requestTimeout: 5 * 60_000,
   });
@@ -54,6 +43,7 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
   // Answers are checked against their schemas by the compiler and the tests, not on every request.
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
   parseJsonBodies(app);
+  closeGently(app);
   await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: OWN_ORIGIN_ONLY } });
   await app.register(multipart);
   await publishOpenApi(app);

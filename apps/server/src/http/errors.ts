@@ -2,6 +2,7 @@ import type { FastifyError, FastifyInstance } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { invalid, notFound, Refusal, tooLarge } from '../errors';
 import type { Services } from '../services';
+import { MOST_JSON_BYTES } from './json-bodies';
 
 const MOST_FIELDS_NAMED = 20;
 
@@ -34,7 +35,7 @@ function refusalFor(error: FastifyError): Refusal | null {
       })),
     );
   }
-  if (statusCode === 413) return tooLarge('This request is too large.');
+  if (statusCode === 413) return tooLarge(`This request is over the limit of ${MOST_JSON_BYTES / 1024} KB.`);
   if (statusCode < 500) return new Refusal(statusCode, 'invalid', `This request cannot be read. ${message}`);
   if (DUPLICATE_KEY.test(code)) return new Refusal(409, 'already_exists', 'This record already exists.');
   if (VALUE_OF_WRONG_TYPE.test(code))

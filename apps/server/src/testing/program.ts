@@ -1,20 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { onTestFinished } from 'vitest';
 import type { Environment } from '../settings';
+import { emptyStorage } from './server';
 
 // The bundle that users run; `npm test` builds it first.
 const BUNDLE = fileURLToPath(new URL('../../../../dist/server.js', import.meta.url));
 
-interface Options {
-  /** Shell commands to run first, such as `ulimit`. */
-  shellPrefix?: string;
-  nodeFlags?: string[];
-}
-
-function launch(words: string[], settings: Environment, { shellPrefix = '', nodeFlags = [] }: Options = {}) {
-  const command = ['-c', `${shellPrefix}\nexec "$@"`, 'sh', process.execPath, ...nodeFlags, BUNDLE, ...words];
-  const child = spawn('sh', command, { env: { PATH: process.env.PATH, ...settings } });
+function launch(words: string[], settings: Environment) {
+  const child = spawn(process.execPath, [BUNDLE, ...words], { env: settings });
   const program = {
     child,
     output: '',
@@ -30,8 +25,8 @@ export async function runProgram(words: string[], settings: Environment) {
 }
 
 /** The server as its own process, for what needs signals, limits or a second one. */
-export async function startProgram(settings: Environment, options?: Options) {
-  const program = launch(['--api-only'], settings, options);
+export async function startProgram(settings: Environment, words = ['--api-only']) {
+  const program = launch(words, settings);
   const url = await new Promise<string>((resolve, reject) => {
     program.child.stdout.once('data', () => resolve(/http:\S+/.exec(program.output)?.[0] ?? ''));
     void program.exitCode.then(() => reject(new Error(program.output)));
@@ -41,4 +36,21 @@ export async function startProgram(settings: Environment, options?: Options) {
     return program.exitCode;
   };
   return Object.assign(program, { url, stop });
+}
+
+/** Empty storage for one test, and a way to start server processes on it. All is cleared when the test ends. */
+export async function ownStorage(overrides: Environment = {}) {
+  const storage = await emptyStorage();
+  const settings = { ...storage.settings, ...overrides };
+  const started: Awaited<ReturnType<typeof startProgram>>[] = [];
+  onTestFinished(async () => {
+    for (const program of started) await program.stop();
+    await storage.discard();
+  });
+  const start = async (more: Environment = {}) => {
+    const program = await startProgram({ ...settings, ...more });
+    started.push(program);
+    return program;
+  };
+  return { settings, start };
 }
