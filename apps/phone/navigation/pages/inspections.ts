@@ -1,3 +1,4 @@
+import { InspectionScreen } from '@/screens/pages/inspections/InspectionScreen';
 import type { Pages } from '../subject';
 
 export type InspectionParams = {
@@ -5,5 +6,5 @@ export type InspectionParams = {
 };
 
 export const inspectionPages: Pages<InspectionParams> = {
-  Inspection: { path: 'bookings/:bookingId/inspection/:kind' },
+  Inspection: { path: 'bookings/:bookingId/inspection/:kind', screen: InspectionScreen },
 };
