@@ -6,8 +6,8 @@ import { useQueuedWrites } from './useUnsaved';
 export interface WaitingPhoto {
   id: string;
   damageIndex: number;
-  /** Undefined for a moment, while the file is looked up. */
-  uri: string | undefined;
+  /** Undefined for a moment, while the file is looked up; null if it is gone. */
+  uri: string | null | undefined;
   failed: boolean;
   reason: string | undefined;
   retry(): Promise<void>;
@@ -36,7 +36,7 @@ export function useWaitingPhotos(inspectionId: string | undefined): WaitingPhoto
       photos.map(({ id, body, refusal }) => ({
         id,
         damageIndex: body.damageIndex,
-        uri: uris.get(id) ?? undefined,
+        uri: uris.get(id),
         failed: Boolean(refusal),
         reason: refusal?.message,
         retry: () => saving.sendAgain(id),

@@ -44,3 +44,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(80),
   };
 });
+
+// The PDF's pages are drawn in a web view, which the browser tests cover.
+jest.mock('@/components/invoices/load-pdf-pages', () => ({
+  loadPdfPages: async () => ({ default: 'PdfPages' }),
+}));

@@ -12,7 +12,7 @@ import { Text } from '../kit/Text';
 export interface ShownPhoto {
   key: string;
   path?: string;
-  uri?: string;
+  uri?: string | null;
   /** Drawn over its thumbnail. */
   corner?: ReactNode;
 }

@@ -1,5 +1,7 @@
 import { FinanceConflictsScreen } from '@/screens/pages/finance/FinanceConflictsScreen';
 import { FinanceScreen } from '@/screens/tabs/FinanceScreen';
+import { InvoiceScreen } from '@/screens/pages/invoices/InvoiceScreen';
+import { InvoicesScreen } from '@/screens/pages/invoices/InvoicesScreen';
 import type { Pages, Tab } from '../subject';
 
 export type FinanceParams = {
@@ -10,8 +12,8 @@ export type FinanceParams = {
 
 export const financePages: Pages<FinanceParams> = {
   FinanceConflicts: { path: 'finance/:month/conflicts', screen: FinanceConflictsScreen },
-  Invoices: { path: 'invoices' },
-  Invoice: { path: 'invoices/:id' },
+  Invoices: { path: 'invoices', screen: InvoicesScreen },
+  Invoice: { path: 'invoices/:id', screen: InvoiceScreen },
 };
 
 export const financeTab: Tab = {

@@ -8,6 +8,9 @@ import {
   PeriodCard,
 } from '@/components/bookings/BookingSections';
 import { useBookingActions } from '@/components/bookings/useBookingActions';
+import { BookingInspections } from '@/components/inspections/BookingInspections';
+import { BookingInvoices, isInvoiceNextStep } from '@/components/invoices/BookingInvoices';
+import { CreateInvoiceButton } from '@/components/invoices/CreateInvoiceButton';
 import { Button } from '@/components/kit/Button';
 import { IconButton } from '@/components/kit/IconButton';
 import { Page } from '@/components/kit/Page';
@@ -24,7 +27,13 @@ function BookingPage({ booking, onRefresh }: { booking: Booking; onRefresh: () =
       title="Booking"
       caption={booking.clientName}
       actions={<IconButton icon="create-outline" label="Edit" onPress={actions.edit} />}
-      footer={nextStep && <Button {...nextStep} />}
+      footer={
+        isInvoiceNextStep(booking) ? (
+          <CreateInvoiceButton booking={booking} />
+        ) : (
+          nextStep && <Button {...nextStep} />
+        )
+      }
       onRefresh={onRefresh}
     >
       <PeriodCard booking={booking} />
@@ -33,6 +42,8 @@ function BookingPage({ booking, onRefresh }: { booking: Booking; onRefresh: () =
       <AmountsCard booking={booking} />
       <PlatformSection booking={booking} />
       <DetailsCard booking={booking} />
+      <BookingInspections booking={booking} />
+      <BookingInvoices booking={booking} />
       <CancelAndDelete booking={booking} actions={actions} />
     </Page>
   );

@@ -1,7 +1,7 @@
 import { statusAfterInspection, type Booking, type InspectionKind } from '@fleet/domain';
 import { useState, type ReactElement } from 'react';
 import { InspectionEditor } from '@/components/inspections/InspectionEditor';
-import { useCorrection } from '@/components/inspections/useCorrection';
+import { useUnsavedInspection } from '@/components/inspections/useUnsavedInspection';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { Page } from '@/components/kit/Page';
 import { PendingPage } from '@/components/kit/PendingPage';
@@ -41,7 +41,7 @@ export function InspectionScreen({ route, navigation }: PageProps<'Inspection'>)
   const booking = useLastKnown(record);
   const { record: vehicle, loading } = useRecord('vehicles', booking?.vehicleId);
   const { items: inspections } = usePagedList('inspections', { bookingId });
-  const { ready, correction } = useCorrection(unsavedId);
+  const { ready, correction } = useUnsavedInspection(unsavedId);
   if (!booking || loading || !ready)
     return <PendingPage title="Inspection" error={booking ? null : error} onRetry={refresh} />;
 

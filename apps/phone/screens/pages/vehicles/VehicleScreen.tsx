@@ -1,5 +1,6 @@
 import type { Vehicle, VehicleRevenue } from '@fleet/domain';
 import { BookingRow } from '@/components/bookings/BookingRow';
+import { VehicleInspections } from '@/components/inspections/VehicleInspections';
 import { Button } from '@/components/kit/Button';
 import { Columns } from '@/components/kit/Columns';
 import { IconButton } from '@/components/kit/IconButton';
@@ -58,6 +59,7 @@ function VehiclePage({ vehicle, refresh }: { vehicle: Vehicle; refresh: () => Pr
             )}
             <VehicleRevenueTiles revenue={revenue.data} />
             <VehicleDetails vehicle={vehicle} />
+            <VehicleInspections vehicleId={vehicle.id} />
             <Section icon="calendar-outline" title="Booking history" />
           </>
         }

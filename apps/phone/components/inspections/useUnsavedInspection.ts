@@ -4,7 +4,10 @@ import { useWaitingPhotos } from '@/hooks/useWaitingPhotos';
 import type { Correction } from './InspectionEditor';
 
 /** The inspection under "Not saved", as it was when the form opened. It is `ready` once its photos are found. */
-export function useCorrection(unsavedId: string | undefined): { ready: boolean; correction?: Correction } {
+export function useUnsavedInspection(unsavedId: string | undefined): {
+  ready: boolean;
+  correction?: Correction;
+} {
   const write = useUnsaved(unsavedId);
   const unsaved = write?.action === 'create' && write.kind === 'inspections' ? write : undefined;
   const waiting = useWaitingPhotos(unsaved?.recordId);
