@@ -3,15 +3,21 @@ import {
   connectionSchema,
   outcomeQuery,
   pageOf,
+  rentalImportOptionsSchema,
+  rentalImportSchema,
   rentalOutcomeSchema,
   syncRunQuery,
   syncRunSchema,
   syncRunSummarySchema,
+  TABLE_LIMITS,
 } from '@fleet/domain';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
+import type { Write } from '../db/scope';
 import type { Api } from '../http/api';
 import { editConnection, readConnection } from './connection';
+import { importRentals, previewRentals } from './files/import';
+import { readRentalFile } from './files/read-file';
 import { listOutcomes, listRuns, readRun } from './runs/queries';
 import { SyncRunner } from './runs/runner';
 import { receiveEvent } from './webhooks';
@@ -120,6 +126,24 @@ export function syncRoutes(api: Api): void {
       const run = await runOnce(api, request, () => runner.syncNow(business.id));
       if (run.status === 'running') reply.status(202);
       return run;
+    },
+  });
+  api.route({
+    method: 'POST',
+    url: '/platform/import',
+    summary: 'Import rentals from an xlsx or CSV file, or preview that',
+    access: 'owner',
+    upload: { fields: rentalImportOptionsSchema, mostBytes: TABLE_LIMITS.bytes },
+    response: rentalImportSchema,
+    run: async ({ request, upload: { file, fields } }) => {
+      const scope = api.guard.scopeOf(request);
+      const { batch, reading } = await readRentalFile(scope, file, fields);
+      const importOnce = (tx: Write) =>
+        api.repeatable(request).once(tx.unscoped, () => importRentals(tx, batch));
+      const run = fields.dryRun
+        ? await previewRentals(api.services.database, scope.business.id, batch)
+        : await readRun(scope, await runner.whenIdle(scope.business.id, importOnce));
+      return { ...run, ...reading, dryRun: fields.dryRun ?? false };
     },
   });
 }

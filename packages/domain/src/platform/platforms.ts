@@ -6,7 +6,7 @@ export const OTHER_PLATFORM = 'other';
 const PLATFORM_NAMES = new Map([
   [GETAROUND, 'Getaround'],
   [TURO, 'Turo'],
-  [OTHER_PLATFORM, 'Imported file'],
+  [OTHER_PLATFORM, 'Other platform'],
 ]);
 export const KNOWN_PLATFORMS = [...PLATFORM_NAMES.keys()];
 

@@ -1,37 +1,18 @@
 import * as z from 'zod';
+import { queryFlag, text } from '../schemas/fields';
+import { tableLayoutSchema, tableOptionsSchema } from '../tables';
 import { syncRunSchema } from './sync-runs';
 
-/** The columns that a rental file can have, with the label of each. */
-export const RENTAL_COLUMNS = {
-  externalId: 'Rental id',
-  plate: 'Plate',
-  start: 'Start',
-  end: 'End',
-  price: 'Price',
-  status: 'Status',
-  startTime: 'Start time',
-  endTime: 'End time',
-  firstName: 'First name',
-  lastName: 'Last name',
-  fullName: 'Full name',
-  email: 'E-mail',
-  phone: 'Phone',
-  licenceNumber: 'Licence number',
-  vehicleName: 'Make and model',
-  vehicleId: 'Vehicle id',
-  startMileage: 'Start mileage',
-  endMileage: 'End mileage',
-  currency: 'Currency',
-} as const;
-export type RentalColumn = keyof typeof RENTAL_COLUMNS;
-
-export const REQUIRED_RENTAL_COLUMNS: readonly RentalColumn[] = [
-  'externalId',
-  'plate',
-  'start',
-  'end',
-  'price',
-];
+/** The multipart fields beside `file`. */
+export const rentalImportOptionsSchema = tableOptionsSchema.extend({
+  /** The platform that the file is from. Rentals are told apart by it and their id. */
+  source: text(40)
+    .toLowerCase()
+    .regex(/^[\p{L}\p{N}][\p{L}\p{N} ._-]*$/u, 'Name the platform, such as getaround or turo.')
+    .optional(),
+  pricesIncludeVat: queryFlag.optional(),
+});
+export type RentalImportOptions = z.infer<typeof rentalImportOptionsSchema>;
 
 /** A file's run, with how the file was read. A dry run is not stored. */
 export const rentalImportSchema = syncRunSchema.extend({
@@ -41,5 +22,6 @@ export const rentalImportSchema = syncRunSchema.extend({
   pricesIncludeVat: z.boolean(),
   /** What settled `pricesIncludeVat`. */
   vatBasisFrom: z.enum(['request', 'heading', 'connection']),
+  layout: tableLayoutSchema,
 });
 export type RentalImport = z.infer<typeof rentalImportSchema>;

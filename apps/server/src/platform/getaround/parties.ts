@@ -1,10 +1,11 @@
 // The cars and people that rentals name. Each is asked for once.
+import { GETAROUND } from '@fleet/domain';
 import type { Scope, Write } from '../../db/scope';
 import type { Secrets } from '../../storage/secrets';
 import { PERSON_DETAILS } from '../reconcile/client-matcher';
 import type { PersonUpdate } from '../rental';
 import type { HeardRecordRow } from '../tables';
-import { heardRecords, holdersOf, updateUsers } from './heard';
+import { heardRecords, holdersOf, keepRecord, updateUsers } from './heard';
 import type { CarReply, RentalReply, UserReply } from './replies';
 import { recordTask, type Place, type Task } from './tasks';
 import { toCar, toPerson, type RentalFacts } from './to-rental';
@@ -90,4 +91,27 @@ export async function dropAppliedPeople(
     const seen = holder ? JSON.stringify(Object.fromEntries(fingerprints)) : null;
     await updateUsers(tx).set({ body: null, seen }).where('id', '=', id).execute();
   }
+}
+
+/** For an erasure. `recordId` is the client who held each id. */
+export async function forgetDrivers(tx: Write, drivers: readonly { externalId: string; recordId: string }[]) {
+  for (const { externalId, recordId } of drivers) {
+    await keepRecord(tx, 'user', externalId, null);
+    await updateUsers(tx)
+      .set({ seen: null, erasedClientId: recordId, erasedAt: tx.now })
+      .where('id', '=', externalId)
+      .execute();
+    await tx
+      .deleteFrom('getaroundTasks')
+      .where('kind', '=', 'user')
+      .where('subject', '=', externalId)
+      .execute();
+  }
+  // Anyone read but not yet matched might be the same person, and can be read again.
+  const matched = tx.from('clientExternalIds').select('externalId').where('source', '=', GETAROUND);
+  await updateUsers(tx)
+    .set({ body: null })
+    .where('body', 'is not', null)
+    .where('id', 'not in', matched)
+    .execute();
 }

@@ -4,7 +4,7 @@ import type { ExternalIdRow, Unscoped } from '../../db/columns';
 import type { PlatformCar } from '../rental';
 
 /** The source under which a plate keeps leading to its vehicle after it is corrected or joined away. */
-export const FORMER_PLATE = 'former plate';
+export const FORMER_PLATE = '(former plate)';
 
 export interface KnownVehicle {
   id: string;

@@ -54,6 +54,7 @@ export class SyncRunner {
     do {
       const done = await this.services.database.write(businessId, async (tx) => {
         if (!(await this.holder(tx))) return { result: await work(tx) };
+
         await askRunToStop(tx);
         return null;
       });
