@@ -27,14 +27,11 @@ function decode(bytes: Buffer): string {
 
 export function csvText(bytes: Buffer): string {
   const text = decode(bytes).replace(/\r\n?/g, '\n');
-  if (text.includes('\0')) {
-    throw unreadableFile('This is not a spreadsheet. Save the list as .xlsx or CSV, and choose that file.');
-  }
-  const garbled = text.indexOf('\ufffd');
-  if (garbled >= 0) {
-    const line = text.slice(0, garbled).replace(/[^\n]+/g, '').length + 1;
+  const garbled = /[\0\ufffd]/.exec(text);
+  if (garbled) {
+    const line = text.slice(0, garbled.index).replace(/[^\n]+/g, '').length + 1;
     throw unreadableFile(
-      `Line ${line} has a garbled character. Correct it and save the file as “CSV UTF-8”.`,
+      `Line ${line} has a character that is not text: the file is damaged, or is not a spreadsheet. Save the list as .xlsx or “CSV UTF-8”.`,
     );
   }
   return text;

@@ -1,5 +1,5 @@
 import { getCountries, getCountryCallingCode } from 'libphonenumber-js/min';
-import { compactKey, fold, hasEveryWord } from '../folding';
+import { fold, hasEveryWord } from '../folding';
 import { fullName } from './matching';
 import type { Client } from './schemas';
 
@@ -47,7 +47,8 @@ export function clientSearchText(client: Searchable): SearchText {
   const others = [
     ...[client.company, client.email].flatMap((text) => (text ? wordsOf(text) : [])),
     ...(client.phone ? phoneSpellings(client.phone) : []),
-    ...[compactKey(client.licenceNumber ?? ''), ...client.plateKeys].map((key) => wordsOf(key).join('')),
+    wordsOf(client.licenceNumber ?? '').join(''),
+    ...client.plateKeys.map((key) => key.replace(/[+,;/()]/g, '')),
   ];
   return { name: spaced(name), all: spaced([...name, ...others.filter(Boolean)]) };
 }
