@@ -9,7 +9,8 @@ import { openStorage } from '../server';
 import { readSettings } from '../settings';
 import { allRows, fillAgency } from '../testing/agency';
 import { useGetaround } from '../testing/getaround';
-import { ownStorage, runProgram } from '../testing/program';
+import { ownStorage } from '../testing/own-storage';
+import { runProgram } from '../testing/start-program';
 import { POSTGRES_URL } from '../testing/server';
 
 const getaround = await useGetaround();

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { useGetaround } from '../testing/getaround';
 import { photoOf } from '../testing/photo';
-import { ownStorage } from '../testing/program';
+import { ownStorage } from '../testing/own-storage';
 
 const getaround = await useGetaround();
 const ROUNDS = Number(process.env.CRASH_ROUNDS ?? 3);

@@ -4,7 +4,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { xlsxFile } from '../tables/testing/files';
-import { ownStorage } from '../testing/program';
+import { ownStorage } from '../testing/own-storage';
 import { useServer } from '../testing/server';
 
 const MB = 1024 * 1024;

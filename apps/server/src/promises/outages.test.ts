@@ -11,7 +11,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { fillAgency, PRIVATE } from '../testing/agency';
 import { useGetaround } from '../testing/getaround';
 import { photoOf } from '../testing/photo';
-import { ownStorage } from '../testing/program';
+import { ownStorage } from '../testing/own-storage';
 import { POSTGRES_URL, useServer } from '../testing/server';
 
 const getaround = await useGetaround();

@@ -2,7 +2,7 @@ import { DAY_MS, toIso } from '@fleet/domain';
 import { Caller } from '@fleet/stand-ins/api';
 import { describe, expect, test } from 'vitest';
 import { useGetaround } from '../testing/getaround';
-import { ownStorage } from '../testing/program';
+import { ownStorage } from '../testing/own-storage';
 import { POSTGRES_URL } from '../testing/server';
 
 const getaround = await useGetaround();

@@ -1,6 +1,10 @@
 /** Seeded, so that the agency is the same at each start. */
 export class Dice {
-  private state = 20_250_310;
+  private state: number;
+
+  constructor(seed = 1) {
+    this.state = (Math.abs(seed) * 20_250_310) % 2_147_483_647 || 1;
+  }
 
   /** From 0 to just under 1. */
   next(): number {

@@ -8,6 +8,9 @@ import { addLooseEnds, addRecords } from './records';
 import { planRentals, TIME_ZONE } from './rentals';
 import { typeRentals } from './typed-rentals';
 
+export { personNumbered } from './people';
+export { Dice };
+
 export type Demo = Awaited<ReturnType<typeof startDemo>>;
 
 /** The real server, in memory, holding an agency in Nice that is connected to the Getaround stand-in. */

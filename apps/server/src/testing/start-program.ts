@@ -1,9 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { onTestFinished } from 'vitest';
 import type { Environment } from '../settings';
-import { emptyStorage } from './server';
 
 // The bundle that users run; `npm test` builds it first.
 const BUNDLE = fileURLToPath(new URL('../../../../dist/server.js', import.meta.url));
@@ -36,21 +34,4 @@ export async function startProgram(settings: Environment, words = ['--api-only']
     return program.exitCode;
   };
   return Object.assign(program, { url, stop });
-}
-
-/** Empty storage for one test, and a way to start server processes on it. All is cleared when the test ends. */
-export async function ownStorage(overrides: Environment = {}) {
-  const storage = await emptyStorage();
-  const settings = { ...storage.settings, ...overrides };
-  const started: Awaited<ReturnType<typeof startProgram>>[] = [];
-  onTestFinished(async () => {
-    for (const program of started) await program.stop();
-    await storage.discard();
-  });
-  const start = async (more: Environment = {}) => {
-    const program = await startProgram({ ...settings, ...more });
-    started.push(program);
-    return program;
-  };
-  return { settings, start };
 }
