@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { useDialogs } from './useDialogs';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
 
 function Action({ run }) {
   const dialogs = useDialogs();
