@@ -43,6 +43,8 @@ function Charges({ details }: { details: PlatformDetails }) {
   );
 }
 
+const lowered = (sentence: string) => sentence.charAt(0).toLowerCase() + sentence.slice(1);
+
 function Fact({ icon, text }: { icon: IconName; text: string }) {
   return (
     <View className="flex-row gap-2">
@@ -79,8 +81,8 @@ function Details({ booking, details }: { booking: Booking; details: PlatformDeta
       />
       <Charges details={details} />
       <View className="gap-2 border-t border-raised pt-3">
-        <Fact icon="car-sport-outline" text={details.vehicleMatch.text} />
-        <Fact icon="person-outline" text={details.clientMatch.text} />
+        <Fact icon="car-sport-outline" text={`Vehicle: ${lowered(details.vehicleMatch.text)}.`} />
+        <Fact icon="person-outline" text={`Client: ${lowered(details.clientMatch.text)}.`} />
         <Fact
           icon={details.via === 'api' ? 'sync-outline' : 'document-text-outline'}
           text={`Last changed by ${details.via === 'api' ? 'a sync' : 'a file'} on ${format.instant(details.importedAt)}.`}

@@ -1,6 +1,7 @@
+import { counted } from '@/components/clients/wording';
 import { useDialogs } from '@/components/kit/useDialogs';
 import { useOnline } from '@/hooks/useOnline';
-import { counted, JOIN_RULE } from './wording';
+import { JOIN_RULE } from './wording';
 
 /** The question before "same rental", and the way back from it. */
 export function useJoins() {

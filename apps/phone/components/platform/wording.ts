@@ -1,9 +1,5 @@
 import type { SyncProgress, SyncRunSummary } from '@fleet/domain';
-
-const numbers = new Intl.NumberFormat('en');
-
-export const counted = (count: number, noun: string) =>
-  `${numbers.format(count)} ${noun}${count === 1 ? '' : 's'}`;
+import { formatCount } from '@/components/clients/wording';
 
 /** Rentals that could not be imported, as opposed to those with nothing new. */
 export const problemsOf = (run: SyncRunSummary) => run.skipped - run.unchanged;
@@ -13,7 +9,7 @@ export function resultOf(run: SyncRunSummary): string {
   if (run.status !== 'done') return run.status === 'failed' ? 'Failed' : 'Under way';
   const counts = { imported: run.imported, updated: run.updated, skipped: problemsOf(run) };
   const parts = Object.entries(counts).filter(([, count]) => count > 0);
-  return parts.map(([what, count]) => `${numbers.format(count)} ${what}`).join(' · ') || 'Nothing new';
+  return parts.map(([what, count]) => `${formatCount(count)} ${what}`).join(' · ') || 'Nothing new';
 }
 
 export function timeLeft({ secondsLeft }: SyncProgress): string {

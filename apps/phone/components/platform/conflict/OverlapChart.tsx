@@ -1,8 +1,8 @@
 import { HOUR_MS, periodOf, toIso, type Booking, type Period } from '@fleet/domain';
 import { View } from 'react-native';
+import { counted } from '@/components/clients/wording';
 import { Text } from '@/components/kit/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { counted } from '../wording';
 
 function lengthOf({ start, end }: Period): string {
   const hours = Math.round((end - start) / HOUR_MS);

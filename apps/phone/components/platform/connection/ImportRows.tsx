@@ -1,9 +1,10 @@
 import type { SyncRunSummary } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
+import { counted } from '@/components/clients/wording';
 import { SettingsGroup } from '@/components/kit/SettingsGroup';
 import { SettingsRow } from '@/components/kit/SettingsRow';
 import { usePlatformStatus } from '@/hooks/usePlatformStatus';
-import { counted, resultOf } from '../wording';
+import { resultOf } from '../wording';
 
 /** What is of use with or without a token. */
 export function ImportRows({ latestRun }: { latestRun?: SyncRunSummary }) {

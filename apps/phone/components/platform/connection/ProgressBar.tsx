@@ -1,7 +1,8 @@
 import type { SyncProgress } from '@fleet/domain';
 import { View } from 'react-native';
+import { counted } from '@/components/clients/wording';
 import { Text } from '@/components/kit/Text';
-import { counted, timeLeft } from '../wording';
+import { timeLeft } from '../wording';
 
 /** A sliver shows from the start, so that the bar reads as one. */
 const LEAST_PERCENT = 3;

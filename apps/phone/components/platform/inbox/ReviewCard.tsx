@@ -29,15 +29,15 @@ function Version({ label, value }: { label: string; value: string }) {
 }
 
 export function ReviewCard({ review, sending, onDecide, onShowGroup }: Props) {
-  const { open, buttons: links } = useReviewLinks(review, onShowGroup);
-  const { dispute, options } = review;
+  const { open, pages, options } = useReviewLinks(review, onShowGroup);
+  const { dispute } = review;
   const choices = options.map((option): ButtonProps => ({
     label: option.label,
     variant: VARIANTS[option.tone],
     busy: sending?.reviewId === review.id && sending.choice === option.choice,
     onPress: () => sending ?? onDecide(review, option),
   }));
-  const buttons = [...choices, ...links.map((link): ButtonProps => ({ variant: 'secondary', ...link }))];
+  const buttons = [...pages, ...choices];
 
   return (
     <View role="group" aria-label={review.title}>

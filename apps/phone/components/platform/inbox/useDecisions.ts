@@ -1,10 +1,10 @@
 import type { Review, ReviewOption, ReviewResolved } from '@fleet/domain';
 import { useState } from 'react';
+import { counted } from '@/components/clients/wording';
 import { useDialogs } from '@/components/kit/useDialogs';
 import { useOnline } from '@/hooks/useOnline';
 import { asApiError } from '@/services/api-error';
 import { useJoins } from '../useJoins';
-import { counted } from '../wording';
 
 export interface Decision {
   reviewId: string;

@@ -6,6 +6,7 @@ import {
   type TableLayout,
 } from '@fleet/domain';
 import { View } from 'react-native';
+import { counted } from '@/components/clients/wording';
 import type { TableFile } from '@/components/files/useTableFile';
 import { Button } from '@/components/kit/Button';
 import { Card } from '@/components/kit/Card';
@@ -14,7 +15,6 @@ import { FieldFrame } from '@/components/kit/form/FieldFrame';
 import { Section } from '@/components/kit/Section';
 import { Text } from '@/components/kit/Text';
 import { useShowMore } from '@/components/kit/useShowMore';
-import { counted } from '../wording';
 import { OutcomeCard } from './OutcomeCard';
 import { RunFigures } from './RunFigures';
 

@@ -1,12 +1,13 @@
 import type { SyncRunSummary } from '@fleet/domain';
 import { View } from 'react-native';
 import { CONFLICT_ICON } from '@/components/bookings/status-looks';
+import { counted } from '@/components/clients/wording';
 import { Badge } from '@/components/kit/Badge';
 import { Columns } from '@/components/kit/Columns';
 import { Notice } from '@/components/kit/Notice';
 import { StatTile } from '@/components/kit/StatTile';
 import { ProgressBar } from '../connection/ProgressBar';
-import { counted, problemsOf } from '../wording';
+import { problemsOf } from '../wording';
 
 /** What a run did, or what a preview would do. */
 export function RunFigures({ run }: { run: SyncRunSummary }) {

@@ -1,6 +1,7 @@
 import type { Twin, TwinsJoined } from '@fleet/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { counted } from '@/components/clients/wording';
 import { Button } from '@/components/kit/Button';
 import { Chip } from '@/components/kit/Chip';
 import { List } from '@/components/kit/List';
@@ -9,7 +10,6 @@ import { Text } from '@/components/kit/Text';
 import { useDialogs } from '@/components/kit/useDialogs';
 import { SideBySide } from '@/components/platform/conflict/SideBySide';
 import { useJoins } from '@/components/platform/useJoins';
-import { counted } from '@/components/platform/wording';
 import { useCachedRecord } from '@/hooks/useCached';
 import { useOnline } from '@/hooks/useOnline';
 import { usePagedResource } from '@/hooks/usePagedResource';

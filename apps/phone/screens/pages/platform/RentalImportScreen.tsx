@@ -1,11 +1,11 @@
 import type { RentalImport } from '@fleet/domain';
 import { useEffect } from 'react';
+import { counted } from '@/components/clients/wording';
 import { FileSteps } from '@/components/files/FileSteps';
 import { useTableFile } from '@/components/files/useTableFile';
 import { Button } from '@/components/kit/Button';
 import { Page } from '@/components/kit/Page';
 import { FilePreview } from '@/components/platform/log/FilePreview';
-import { counted } from '@/components/platform/wording';
 import type { PageProps } from '@/navigation/routes';
 
 export function RentalImportScreen({ navigation }: PageProps<'RentalImport'>) {

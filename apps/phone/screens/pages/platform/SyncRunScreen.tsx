@@ -1,5 +1,6 @@
 import { RENTAL_OUTCOMES, type RentalOutcome, type SyncRun } from '@fleet/domain';
 import { useMemo, useState } from 'react';
+import { counted } from '@/components/clients/wording';
 import { Button } from '@/components/kit/Button';
 import { ChipRow } from '@/components/kit/ChipRow';
 import { List } from '@/components/kit/List';
@@ -8,7 +9,7 @@ import { PendingPage } from '@/components/kit/PendingPage';
 import { OUTCOME_LOOKS, OutcomeCard } from '@/components/platform/log/OutcomeCard';
 import { originOf } from '@/components/platform/log/RunCard';
 import { RunFigures } from '@/components/platform/log/RunFigures';
-import { counted, problemsOf } from '@/components/platform/wording';
+import { problemsOf } from '@/components/platform/wording';
 import { useFormat } from '@/hooks/useFormat';
 import { usePagedResource } from '@/hooks/usePagedResource';
 import { PROGRESS_EVERY_MS } from '@/hooks/usePlatformConnection';
