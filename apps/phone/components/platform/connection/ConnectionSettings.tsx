@@ -11,9 +11,11 @@ import type { PlatformLink } from '@/hooks/usePlatformConnection';
 interface Props {
   connection: PlatformConnection;
   change: PlatformLink['change'];
+  /** The VAT basis has changed, which the next sync applies. */
+  onRepriced: () => void;
 }
 
-export function ConnectionSettings({ connection, change }: Props) {
+export function ConnectionSettings({ connection, change, onRepriced }: Props) {
   const { navigate } = useNavigation();
   const { attempt, confirm } = useDialogs();
   const format = useFormat();
@@ -24,19 +26,18 @@ export function ConnectionSettings({ connection, change }: Props) {
 
   async function flip(patch: ConnectionPatch) {
     setSending(patch);
-    await attempt(() => change(patch));
+    const saved = await attempt(() => change(patch));
     setSending((latest) => (latest === patch ? {} : latest));
+    return saved;
   }
 
   async function changeVatBasis(included: boolean) {
     const isSure = await confirm({
       title: included ? 'Read prices as including VAT?' : 'Read prices as excluding VAT?',
-      message: included
-        ? 'VAT is taken out of the platform’s amounts, so they count for less in your revenue.'
-        : 'VAT is added on top of the platform’s amounts, so they count for more in your revenue.',
+      message: `VAT is then ${included ? 'taken out of' : 'added on top of'} Getaround’s amounts. Rentals already imported are worked out again, which changes your revenue.`,
       confirmLabel: 'Change',
     });
-    if (isSure) await flip({ pricesIncludeVat: included });
+    if (isSure && (await flip({ pricesIncludeVat: included }))) onRepriced();
   }
 
   async function disconnect() {

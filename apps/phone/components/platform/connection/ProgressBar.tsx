@@ -1,6 +1,6 @@
 import type { SyncProgress } from '@fleet/domain';
 import { View } from 'react-native';
-import { counted } from '@/components/clients/wording';
+import { counted, formatCount } from '@/components/clients/wording';
 import { Text } from '@/components/kit/Text';
 import { timeLeft } from '../wording';
 
@@ -28,7 +28,7 @@ export function ProgressBar({ progress }: { progress?: SyncProgress }) {
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="caption" tone="ink">
-          {known ? `${known.done} of ${counted(known.total, 'rental')}` : 'Looking for rentals…'}
+          {known ? `${formatCount(known.done)} of ${counted(known.total, 'rental')}` : 'Looking for rentals…'}
         </Text>
         {known && <Text variant="caption">{timeLeft(known)}</Text>}
       </View>

@@ -25,7 +25,7 @@ export function PlatformScreen() {
     >
       <StatusCard connection={connection} link={link} />
       <ImportRows latestRun={link.latestRun} />
-      <ConnectionSettings connection={connection} change={link.change} />
+      <ConnectionSettings connection={connection} change={link.change} onRepriced={syncNow} />
     </Page>
   );
 }
