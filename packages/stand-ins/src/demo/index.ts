@@ -44,8 +44,7 @@ export async function startDemo({ settings, webDir }: { settings?: Environment; 
     rentals.filter((rental) => rental.onPlatform),
     dice,
   );
-  if ((await owner.send('GET', '/platform/connection')).status !== 404)
-    await importFromPlatform(owner, getaround, today);
+  await importFromPlatform(owner, getaround, today);
   await addLooseEnds(owner, records);
 
   const close = async () => {

@@ -1,10 +1,4 @@
-import {
-  KNOWN_PLATFORMS,
-  OTHER_PLATFORM,
-  platformName,
-  type RentalImport,
-  type TableLayout,
-} from '@fleet/domain';
+import { KNOWN_PLATFORMS, OTHER_PLATFORM, platformName, type RentalImport } from '@fleet/domain';
 import { View } from 'react-native';
 import { counted } from '@/components/clients/wording';
 import type { TableFile } from '@/components/files/useTableFile';
@@ -33,13 +27,7 @@ const VAT_HINTS = {
 };
 
 /** How the file was read and what importing it would do. Nothing is saved yet. */
-export function FilePreview({
-  preview,
-  file,
-}: {
-  preview: RentalImport & { layout?: TableLayout };
-  file: TableFile<RentalImport>;
-}) {
+export function FilePreview({ preview, file }: { preview: RentalImport; file: TableFile<RentalImport> }) {
   const { shown, moreButton } = useShowMore(preview.outcomes);
   const total = preview.imported + preview.updated + preview.skipped;
   const answer = (fields: Record<string, unknown>) => file.busy || file.answer(fields);
@@ -73,7 +61,7 @@ export function FilePreview({
           variant="secondary"
           icon="git-compare-outline"
           label="Change columns"
-          onPress={() => preview.layout && file.changeColumns(preview.layout)}
+          onPress={() => file.changeColumns(preview.layout)}
         />
       </Card>
       <Section icon="eye-outline" title="Preview">
