@@ -1,6 +1,9 @@
-import { BOOKING_DEFAULTS, overlapMessage } from '@fleet/domain';
+import { BOOKING_DEFAULTS, isUnfinished, overlapMessage } from '@fleet/domain';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { ClientPicker } from '@/components/clients/ClientPicker';
+import { ClientWarnings } from '@/components/clients/ClientWarnings';
+import { useGoAhead } from '@/components/clients/useGoAhead';
 import { Card } from '@/components/kit/Card';
 import { Columns } from '@/components/kit/Columns';
 import { FormScreen } from '@/components/kit/form/FormScreen';
@@ -45,12 +48,15 @@ export function BookingForm({ draft, prefill, onSaved }: Props) {
   }));
   const form = useZodForm(bookingFormSchema, defaults);
   const { control } = form;
+  const [clientId, end] = useWatch({ control, name: ['clientId', 'end'] });
+  const mayGoAhead = useGoAhead();
 
   async function save(values: BookingValues) {
     const plate = vehicles.get(values.vehicleId)?.plate;
     // Offline, this is the only check there is until the booking is sent.
     const [inTheWay] = bookingsInTheWay(bookings.values(), values, edited);
     if (inTheWay) throw new Error(overlapMessage(inTheWay, timeZone, plate));
+    if (values.clientId !== edited?.clientId && !(await mayGoAhead(values, 'Book'))) return;
     onSaved(await draft.save(values));
   }
 
@@ -73,6 +79,7 @@ export function BookingForm({ draft, prefill, onSaved }: Props) {
         <ScheduleSection form={form} edited={edited} />
         <Section icon="person-outline" title="Client">
           <ClientPicker control={control} name="clientId" label="Client" disabled={Boolean(invoice)} />
+          {(!edited || isUnfinished(edited.status)) && <ClientWarnings clientId={clientId} end={end} />}
         </Section>
         <PriceSection form={form} suggests={draft.isNew && !refusal} locked={Boolean(invoice)} />
         <Section icon="document-text-outline" title="Details">

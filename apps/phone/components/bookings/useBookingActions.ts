@@ -1,6 +1,7 @@
 import { overlapMessage, type Booking, type InspectionKind } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useGoAhead } from '@/components/clients/useGoAhead';
 import { useDialogs } from '@/components/kit/useDialogs';
 import { useCached, useCachedRecord } from '@/hooks/useCached';
 import { useFormat } from '@/hooks/useFormat';
@@ -14,6 +15,7 @@ type Action = 'confirm' | 'cancel' | 'delete';
 export function useBookingActions(booking: Booking) {
   const navigation = useNavigation();
   const dialogs = useDialogs();
+  const mayGoAhead = useGoAhead();
   const format = useFormat();
   const { update, remove } = useWrites();
   const { call } = useOnline();
@@ -74,7 +76,7 @@ export function useBookingActions(booking: Booking) {
           message: `${holder.clientName} still has it, due back on ${format.instant(holder.end)}.`,
           confirmLabel: 'Start anyway',
         }));
-      if (mayStart) inspect('checkout');
+      if (mayStart && (await mayGoAhead(booking, 'Start'))) inspect('checkout');
     },
 
     async cancel() {

@@ -1,4 +1,4 @@
-import type { Client } from '@fleet/domain';
+import { formatShortMonth, monthAt, type Client } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useFormat } from '@/hooks/useFormat';
@@ -10,8 +10,9 @@ import { formatCount } from './wording';
 
 export const ClientCard = memo(function ClientCard({ client }: { client: Client }) {
   const navigation = useNavigation();
-  const { money, dayOf } = useFormat();
+  const { money, timeZone } = useFormat();
   const { id, totals, lastRentalAt } = client;
+  const month = lastRentalAt && monthAt(Date.parse(lastRentalAt), timeZone);
   return (
     <Card onPress={() => navigation.navigate('Client', { id })}>
       <ClientHeading client={client} />
@@ -19,7 +20,7 @@ export const ClientCard = memo(function ClientCard({ client }: { client: Client 
         figures={{
           Rentals: formatCount(totals.rentals),
           Spent: money(totals.spent),
-          Last: lastRentalAt ? dayOf(lastRentalAt) : '—',
+          Last: month ? `${formatShortMonth(month)} ${month.slice(0, 4)}` : '—',
         }}
       />
       <ClientBadges client={client} />

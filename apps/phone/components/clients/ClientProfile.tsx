@@ -1,18 +1,17 @@
-import { CLIENT_FIELD_LABELS as LABELS, fullName, type Client } from '@fleet/domain';
+import { fullName, type Client } from '@fleet/domain';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
-import { useFormat } from '@/hooks/useFormat';
 import { contact, type Channel } from '@/services/contact';
 import { tones } from '@/theme/tones';
 import { Avatar } from '../kit/Avatar';
 import { Card } from '../kit/Card';
-import { DetailRow } from '../kit/DetailRow';
 import { Icon, type IconName } from '../kit/Icon';
 import { Text } from '../kit/Text';
 import { useDialogs } from '../kit/useDialogs';
 import { ClientBadges } from './ClientBadges';
+import { ClientFacts } from './ClientFacts';
 import { ClientNotes } from './ClientNotes';
-import { fieldText, toneOf } from './wording';
+import { toneOf } from './wording';
 
 interface ContactProps {
   label: string;
@@ -39,22 +38,18 @@ function ContactButton({ label, icon, channel, address }: ContactProps) {
   );
 }
 
-const DETAILS = ['phone', 'email', 'licenceNumber', 'licenceExpiry', 'birthDate', 'address'] as const;
-
 /** Who the client is, and how to reach them. */
 export const ClientProfile = memo(function ClientProfile({ client }: { client: Client }) {
-  const format = useFormat();
   const { phone, email, company, notes } = client;
-  const details = DETAILS.filter((field) => client[field]);
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <Avatar large name={fullName(client)} tone={toneOf(client)} />
+        <Avatar name={fullName(client)} tone={toneOf(client)} />
         <View className="flex-1">
           <Text variant="figure" role="heading" aria-level={2} selectable>
             {fullName(client)}
           </Text>
-          {company ? <Text tone="neutral">{company}</Text> : null}
+          {company ? <Text variant="caption">{company}</Text> : null}
         </View>
       </View>
       <ClientBadges client={client} withoutWarnings />
@@ -65,13 +60,7 @@ export const ClientProfile = memo(function ClientProfile({ client }: { client: C
           <ContactButton label="E-mail" icon="mail" channel="mailto" address={email} />
         </View>
       ) : null}
-      {details.length > 0 && (
-        <View className="gap-1.5">
-          {details.map((field) => (
-            <DetailRow key={field} label={LABELS[field]} value={fieldText(client, field, format)} />
-          ))}
-        </View>
-      )}
+      <ClientFacts client={client} />
       {notes ? <ClientNotes notes={notes} /> : null}
     </Card>
   );

@@ -18,6 +18,7 @@ export const ClientTotalTiles = memo(function ClientTotalTiles(props: { client: 
       {ORDER.map((total) => (
         <StatTile
           key={total}
+          opens
           {...tileOf(total, client, days, format)}
           onPress={() => navigation.navigate('ClientTotal', { id: client.id, total })}
         />

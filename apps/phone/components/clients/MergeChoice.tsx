@@ -33,7 +33,9 @@ export function MergeChoice({ label, textOf, chosen, onChoose }: Props) {
               name={side === chosen ? 'radio-button-on' : 'radio-button-off'}
               color={side === chosen ? palette.primary : palette.muted}
             />
-            <Text className="flex-1">{textOf(side)}</Text>
+            <View className="flex-1">
+              <Text>{textOf(side)}</Text>
+            </View>
           </Pressable>
         ))}
       </View>

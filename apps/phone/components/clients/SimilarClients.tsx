@@ -1,13 +1,12 @@
 import { fullName, type Client, type SimilarClient } from '@fleet/domain';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
-import { Button } from '../kit/Button';
 import { Notice } from '../kit/Notice';
 import { Text } from '../kit/Text';
-import { contactLine, counted, joined, reasonsLine } from './wording';
+import { contactLine, joined, reasonsLine } from './wording';
 
 export interface SimilarAction {
-  /** Goes before the client's name on the button. */
+  /** What pressing one of them does, in a word. */
   verb: string;
   onPress: (client: Client) => void;
 }
@@ -18,26 +17,29 @@ export function SimilarClients({ similar, action }: { similar: SimilarClient[]; 
   return (
     <Notice kind="warning" icon="people" title="Already a client?">
       {similar.map(({ client, reasons }) => (
-        <View key={client.id} className="mt-1 items-start gap-1">
-          <Text>
-            {joined([
-              reasonsLine(reasons),
-              client.doNotRent && 'marked do not rent',
-              client.archived && 'archived',
-            ])}
-          </Text>
-          <Text variant="caption" className="max-w-full">
-            {joined([contactLine(client, format), counted(client.totals.rentals, 'rental')])}
-          </Text>
-          <View className="max-w-full">
-            <Button
-              compact
-              variant="secondary"
-              label={`${action.verb} ${fullName(client)}`}
-              onPress={() => action.onPress(client)}
-            />
+        <Pressable
+          key={client.id}
+          role="button"
+          onPress={() => action.onPress(client)}
+          className="min-h-11 flex-row items-center gap-2 py-1 active:opacity-70"
+        >
+          <View className="flex-1">
+            <Text variant="strong">{fullName(client)}</Text>
+            <Text variant="caption" tone="ink">
+              {joined([
+                reasonsLine(reasons),
+                client.doNotRent && 'Do not rent',
+                client.archived && 'Archived',
+              ])}
+            </Text>
+            <Text variant="caption" numberOfLines={1}>
+              {contactLine(client, format)}
+            </Text>
           </View>
-        </View>
+          <Text variant="strong" tone="primary">
+            {action.verb}
+          </Text>
+        </Pressable>
       ))}
     </Notice>
   );

@@ -38,10 +38,9 @@ export function tileOf(name: TotalName, { totals }: Client, days: number | undef
   const { label } = TOTALS[name];
   if (name === 'days') return { label, value: days === undefined ? '—' : formatCount(days) };
   if (name === 'rentals') return { label, value: formatCount(totals.rentals) };
-  return {
-    label,
-    value: money(totals[name]),
-    caption: name === 'spent' ? `${money(totals.spentExVat)} excl. VAT` : undefined,
-    tone: name === 'owed' && totals.owed > 0 ? ('warning' as const) : undefined,
-  };
+  const value = money(totals[name]);
+  if (name === 'spent') return { label, value, caption: `${money(totals.spentExVat)} excl. VAT` };
+  if (name !== 'owed') return { label, value };
+  const tone = totals.owed > 0 ? ('warning' as const) : undefined;
+  return { label, value, tone, caption: `${money(totals.invoiced)} invoiced` };
 }

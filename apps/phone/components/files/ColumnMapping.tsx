@@ -22,6 +22,8 @@ export function ColumnMapping({ layout, message, busy, onDone }: Props) {
   const [mapping, setMapping] = useState<Record<string, number | null>>(() =>
     Object.fromEntries(layout.fields.map(({ key }) => [key, layout.mapping[key] ?? null])),
   );
+  const [tried, setTried] = useState(false);
+  const reason = message ? <Notice kind="warning" message={message} /> : null;
   const options = [
     { value: LEFT_OUT, label: 'Not in this file' },
     ...layout.columns.map(({ index, heading }) => ({
@@ -40,6 +42,7 @@ export function ColumnMapping({ layout, message, busy, onDone }: Props) {
   return (
     <Card>
       <Section icon="git-compare-outline" title="Match the columns">
+        {!tried && reason}
         {layout.fields.map(({ key, label, required }) => {
           const samples = layout.columns.find(({ index }) => index === mapping[key])?.samples ?? [];
           return (
@@ -58,8 +61,16 @@ export function ColumnMapping({ layout, message, busy, onDone }: Props) {
           );
         })}
       </Section>
-      {message ? <Notice kind="warning" message={message} /> : null}
-      <Button label="Preview" icon="eye-outline" busy={busy} onPress={() => onDone(mapping)} />
+      {tried && !busy && reason}
+      <Button
+        label="Preview"
+        icon="eye-outline"
+        busy={busy}
+        onPress={() => {
+          setTried(true);
+          onDone(mapping);
+        }}
+      />
     </Card>
   );
 }

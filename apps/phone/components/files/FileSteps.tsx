@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Button } from '../kit/Button';
 import { Card } from '../kit/Card';
 import { EmptyState } from '../kit/EmptyState';
+import { IconButton } from '../kit/IconButton';
 import { IconTile } from '../kit/IconTile';
 import { LoadingState } from '../kit/LoadingState';
 import { Notice } from '../kit/Notice';
@@ -31,11 +32,11 @@ export function FileSteps<Answer>({ file, title, message }: Props<Answer>) {
     <>
       <Card>
         <View className="flex-row items-center gap-3">
-          <IconTile icon="document-text-outline" />
+          <IconTile small icon="document-text-outline" />
           <Text variant="strong" numberOfLines={2} className="flex-1">
             {document.name}
           </Text>
-          <Button variant="link" label="Change file" disabled={busy} onPress={pick} />
+          <IconButton icon="folder-open-outline" label="Change file" disabled={busy} onPress={pick} />
         </View>
       </Card>
       {step.name === 'empty' && <LoadingState label="Reading the file" />}

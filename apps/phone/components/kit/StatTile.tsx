@@ -14,9 +14,11 @@ interface Props {
   onPress?: () => void;
   /** For a tile that acts as a filter. */
   selected?: boolean;
+  /** Shows that a tile without an icon leads to a page. */
+  opens?: boolean;
 }
 
-export function StatTile({ label, value, caption, icon, tone, onPress, selected }: Props) {
+export function StatTile({ label, value, caption, icon, tone, onPress, selected, opens }: Props) {
   const look = `grow rounded-[20px] border p-3 ${selected ? 'border-primary bg-primary/10' : 'border-line bg-card'}`;
   const spoken = [`${label}: ${value}`, caption].filter(Boolean).join(', ');
   const content = (
@@ -29,7 +31,12 @@ export function StatTile({ label, value, caption, icon, tone, onPress, selected 
       )}
       {/* Read label first, drawn figure first. */}
       <View className="flex-col-reverse">
-        <Text variant="label">{label}</Text>
+        <View className="flex-row items-center justify-between">
+          <Text variant="label" className="shrink">
+            {label}
+          </Text>
+          {opens && <Icon name="chevron-forward" size={14} />}
+        </View>
         <FittedFigure value={String(value)} tone={icon ? undefined : tone} />
       </View>
       {caption ? <Text variant="caption">{caption}</Text> : null}

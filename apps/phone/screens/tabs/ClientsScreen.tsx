@@ -59,7 +59,8 @@ export function ClientsScreen() {
         header={
           hasClients && (
             <>
-              <ClientCountTiles {...filters} />
+              {/* While searching, the matches need the room above the keyboard. */}
+              {q === '' && <ClientCountTiles {...filters} />}
               <SearchField
                 label="Search clients"
                 placeholder={SEARCH_PLACEHOLDER}

@@ -1,4 +1,4 @@
-import type { Booking } from '@fleet/domain';
+import { isUpcoming, type Booking } from '@fleet/domain';
 import { CancelAndDelete, nextStepOf } from '@/components/bookings/BookingButtons';
 import {
   AmountsCard,
@@ -8,6 +8,7 @@ import {
   PeriodCard,
 } from '@/components/bookings/BookingSections';
 import { useBookingActions } from '@/components/bookings/useBookingActions';
+import { ClientWarnings } from '@/components/clients/ClientWarnings';
 import { BookingInspections } from '@/components/inspections/BookingInspections';
 import { BookingInvoices, isInvoiceNextStep } from '@/components/invoices/BookingInvoices';
 import { CreateInvoiceButton } from '@/components/invoices/CreateInvoiceButton';
@@ -38,6 +39,7 @@ function BookingPage({ booking, onRefresh }: { booking: Booking; onRefresh: () =
     >
       <PeriodCard booking={booking} />
       <BookingWarnings booking={booking} />
+      {isUpcoming(booking.status) && <ClientWarnings clientId={booking.clientId} end={booking.end} />}
       <PartiesCard booking={booking} />
       <AmountsCard booking={booking} />
       <PlatformSection booking={booking} />

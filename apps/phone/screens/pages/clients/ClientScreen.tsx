@@ -1,4 +1,4 @@
-import type { Client, Duplicates } from '@fleet/domain';
+import { fullName, type Client, type Duplicates } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import { ClientProfile } from '@/components/clients/ClientProfile';
 import { ClientRecords } from '@/components/clients/ClientRecords';
@@ -54,7 +54,13 @@ function ClientPage({ client, refresh }: { client: Client; refresh: () => Promis
   );
 
   return (
-    <Page title="Client" scroll={false} actions={actions} footer={!erased && footer}>
+    <Page
+      title="Client"
+      caption={fullName(client)}
+      scroll={false}
+      actions={actions}
+      footer={!erased && footer}
+    >
       <ClientRecords
         client={client}
         onRefresh={refresh}
