@@ -12,7 +12,7 @@ const server = useServer();
 
 const FILE = 'First name,Last name,Phone,Date of birth\nIsaure,Quenneville,0611223344,1971-05-17';
 const ON_THE_INVOICE = /isaure|quenneville/i;
-const ELSEWHERE = /611223344|1971-05-17|zq77|xylo|wisteria|plat-9001|brokemirror/i;
+const ELSEWHERE = /611223344|1971-05-17|zq77|xylo|wisteria|brokemirror/i;
 
 async function clientWithAPast() {
   const owner = await server.newOwner();
@@ -54,7 +54,6 @@ test('erasing leaves no personal detail but the name on an invoice, and nothing 
   const { owner, id, twinId, invoice, mergeId } = await clientWithAPast();
   expect(await tablesHolding(ELSEWHERE)).toEqual([
     'bookings',
-    'clientExternalIds',
     'clientMerges',
     'clients',
   ]);
@@ -69,6 +68,8 @@ test('erasing leaves no personal detail but the name on an invoice, and nothing 
 
   expect(await tablesHolding(ON_THE_INVOICE)).toEqual(['invoices']);
   expect(await tablesHolding(ELSEWHERE)).toEqual([]);
+  // The import keeps the platform's bare id, to know whom not to bring back.
+  expect(await tablesHolding(/plat-9001/)).toEqual(['getaroundRecords']);
   const { DATA_DIR } = server.services.settings;
   for (const file of (await readdir(DATA_DIR)).filter((name) => name.startsWith(SQLITE_FILE))) {
     expect(ELSEWHERE.test(await readFile(join(DATA_DIR, file), 'latin1')), file).toBe(false);

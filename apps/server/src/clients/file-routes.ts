@@ -7,6 +7,7 @@ import {
 } from '@fleet/domain';
 import type { Api } from '../http/api';
 import { Download } from '../http/transfers';
+import { inTurnIfLarge } from '../tables';
 import { clientExportSchema, exportClient, exportClientList } from './export';
 import { applyImport, presentImport, previewImport, readClientFile } from './import/import-clients';
 import { clientStatement } from './statement';
@@ -42,18 +43,19 @@ export function clientFileRoutes(api: Api): void {
     access: 'member',
     upload: { fields: tableOptionsSchema, mostBytes: TABLE_LIMITS.bytes },
     response: clientImportSchema,
-    run: async ({ request, upload }) => {
-      const scope = api.guard.scopeOf(request);
-      const { dryRun = false, ...options } = upload.fields;
-      const file = await readClientFile(scope, upload.file, options);
-      const receipt = dryRun
-        ? await previewImport(scope, secrets, file)
-        : await database.write(
-            scope.business.id,
-            (tx) => api.repeatable(request).once(tx.unscoped, () => applyImport(tx, secrets, file)),
-            scope.actor,
-          );
-      return presentImport(receipt, file, dryRun);
-    },
+    run: ({ request, upload }) =>
+      inTurnIfLarge(upload.file, async () => {
+        const scope = api.guard.scopeOf(request);
+        const { dryRun = false, ...options } = upload.fields;
+        const file = await readClientFile(scope, upload.file, options);
+        const receipt = dryRun
+          ? await previewImport(scope, secrets, file)
+          : await database.write(
+              scope.business.id,
+              (tx) => api.repeatable(request).once(tx.unscoped, () => applyImport(tx, secrets, file)),
+              scope.actor,
+            );
+        return presentImport(receipt, file, dryRun);
+      }),
   });
 }

@@ -23,16 +23,15 @@ export const nameKey = (name: PersonName): string => nameWords(name).sort().join
 export const isFullName = (name: PersonName): boolean =>
   nameWords(name).filter((word) => word.length > 1).length > 1;
 
+const shortNameKey = ({ firstName, lastName }: PersonName) =>
+  nameKey({ firstName: firstName.trim().split(/\s+/)[0] ?? '', lastName });
+
 /** Two names agree when they have the same words, or one only adds further first names: `Jean Paul Dupont`. */
 export function namesAgree(a: PersonName, b: PersonName): boolean {
   if (nameKey(a) === nameKey(b)) return true;
-  const leading = ({ firstName }: PersonName) => firstName.trim().split(/\s+/)[0] ?? '';
   const isWithin = (short: PersonName, long: PersonName) =>
     nameWords(short).every((word) => nameWords(long).includes(word));
-  return (
-    nameKey({ ...a, firstName: leading(a) }) === nameKey({ ...b, firstName: leading(b) }) &&
-    (isWithin(a, b) || isWithin(b, a))
-  );
+  return shortNameKey(a) === shortNameKey(b) && (isWithin(a, b) || isWithin(b, a));
 }
 
 /** From strongest to weakest. */
@@ -45,31 +44,47 @@ export const identifierKeys = (person: Identity): Record<Identifier, string | nu
   email: person.email?.trim().toLowerCase() || null,
 });
 
+/** Names that differ only in further first names share a key, and no real file has more of them than this. */
+const MOST_UNDER_A_KEY = 20;
+
 /** Finds the one known person that an imported one must be: a shared identifier and an agreeing name. */
 export class PersonIndex<Person extends Identity> {
-  private readonly byKey = new Map<string, Set<Person>>();
+  // A lone person is held bare, since a list for each would double the memory of a large import.
+  private readonly byKey = new Map<string, Person | Person[]>();
 
   constructor(people: Iterable<Person> = []) {
     for (const person of people) this.add(person);
   }
 
+  /** The name is part of each key, so that thousands who share a phone are not compared with each other. */
   private keysOf(person: Identity): [Identifier, string][] {
     const keys = identifierKeys(person);
-    return IDENTIFIERS.flatMap((by): [Identifier, string][] => (keys[by] ? [[by, `${by}:${keys[by]}`]] : []));
+    const names = [nameKey(person)];
+    if (/\s/.test(person.firstName)) names.push(shortNameKey(person));
+    return IDENTIFIERS.filter((by) => keys[by]).flatMap((by) =>
+      names.map((name): [Identifier, string] => [by, [by.charAt(0), keys[by], name].join('\n')]),
+    );
+  }
+
+  private under(key: string): Person[] {
+    const held = this.byKey.get(key) ?? [];
+    return Array.isArray(held) ? held : [held];
   }
 
   /** Add a person again after filling in their blanks. */
   add(person: Person): void {
     for (const [, key] of this.keysOf(person)) {
-      this.byKey.set(key, (this.byKey.get(key) ?? new Set<Person>()).add(person));
+      const known = this.under(key);
+      if (known.length === 0) this.byKey.set(key, person);
+      else if (known.length < MOST_UNDER_A_KEY && !known.includes(person))
+        this.byKey.set(key, [...known, person]);
     }
   }
 
   match(incoming: Identity): { person: Person; by: Identifier } | null {
     for (const [by, key] of this.keysOf(incoming)) {
-      for (const person of this.byKey.get(key) ?? []) {
-        if (namesAgree(person, incoming)) return { person, by };
-      }
+      const person = this.under(key).find((known) => namesAgree(known, incoming));
+      if (person) return { person, by };
     }
     return null;
   }

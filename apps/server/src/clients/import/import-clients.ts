@@ -1,25 +1,24 @@
 import {
   CLIENT_DEFAULTS,
   CLIENT_FIELD_LABELS,
-  mergedValues,
   MOST_ROWS_LISTED,
   type ClientImport,
   type ClientImportRow,
   type TableLayout,
   type TableOptions,
 } from '@fleet/domain';
-import { inBatches } from '../../db/batches';
+import { letOthersRun } from '../../db/batches';
 import type { Scope, Write } from '../../db/scope';
 import type { Secrets } from '../../storage/secrets';
 import { readTable } from '../../tables';
-import { clientColumns, newClientRow } from '../rows';
+import { clientColumns, clientFieldsOf, newClientRow } from '../rows';
 import { CLIENT_COLUMNS } from './columns';
-import { FILLABLE, ImportPlan, type Decision, type KnownPerson } from './plan';
-import { readPeople, type PersonLine } from './read-people';
+import { FILLABLE, ImportPlan, type Changes, type Decision, type RecordState } from './plan';
+import { readPeople, unpack, type PackedLines, type Person, type PersonLine } from './read-people';
 
 export interface ClientFile {
   layout: TableLayout;
-  lines: PersonLine[];
+  lines: PackedLines;
 }
 
 export async function readClientFile(
@@ -33,68 +32,66 @@ export async function readClientFile(
 
 interface Receipt {
   outcomes: ClientImport['outcomes'];
-  /** `index` is the row's place among the file's lines. */
-  listed: (Decision & { index: number })[];
+  /** By line. */
+  listed: Record<number, Decision>;
 }
 
-async function planImport(
-  scope: Scope,
-  secrets: Secrets,
-  lines: PersonLine[],
-): Promise<{ plan: ImportPlan; receipt: Receipt }> {
+const KNOWN_AT_A_TIME = 1000;
+
+async function planFor(scope: Scope, secrets: Secrets): Promise<ImportPlan> {
   const plan = new ImportPlan((text) => secrets.fingerprint(scope.business.id + text));
-  const known = await scope
+  const clients = scope
     .from('clients')
     .select(['id', 'mergedIntoId', 'erased', ...FILLABLE])
-    .orderBy('id')
-    .execute();
-  await inBatches(known, async (batch) => batch.forEach((person) => plan.know(person)));
+    .orderBy('id');
+  for (let after: string | undefined = ''; after !== undefined; await letOthersRun()) {
+    const known: (Person & RecordState)[] = await clients
+      .where('id', '>', after)
+      .limit(KNOWN_AT_A_TIME)
+      .execute();
+    for (const client of known) plan.know(client);
+    after = known[KNOWN_AT_A_TIME - 1]?.id;
+  }
   for (const row of await scope.from('importedClientRows').select(['rowHash', 'clientId']).execute())
     plan.knowRow(row);
-
-  const receipt: Receipt = { outcomes: { created: 0, updated: 0, unchanged: 0, skipped: 0 }, listed: [] };
-  let index = 0;
-  await inBatches(lines, async (batch) => {
-    for (const line of batch) {
-      const decision: Decision =
-        'person' in line ? plan.decide(line.person, line.line) : { outcome: 'skipped', clientId: null };
-      if (++receipt.outcomes[decision.outcome] <= MOST_ROWS_LISTED)
-        receipt.listed.push({ ...decision, index });
-      index += 1;
-    }
-  });
-  return { plan, receipt };
+  return plan;
 }
 
-export const previewImport = async (
-  scope: Scope,
-  secrets: Secrets,
+async function decideLines(
+  plan: ImportPlan,
   { lines }: ClientFile,
-): Promise<Receipt> => (await planImport(scope, secrets, lines)).receipt;
+  save?: (changes: Changes) => Promise<void>,
+): Promise<Receipt> {
+  const receipt: Receipt = { outcomes: { created: 0, updated: 0, unchanged: 0, skipped: 0 }, listed: {} };
+  for (const batch of lines) {
+    for (const line of unpack(batch)) {
+      const decision: Decision =
+        'person' in line ? plan.decide(line.person, line.line) : { outcome: 'skipped', clientId: null };
+      if (++receipt.outcomes[decision.outcome] <= MOST_ROWS_LISTED) receipt.listed[line.line] = decision;
+    }
+    const changes = plan.takeChanges();
+    await save?.(changes);
+    await letOthersRun();
+  }
+  return receipt;
+}
 
-const fieldsOf = (person: KnownPerson) => ({
-  ...CLIENT_DEFAULTS,
-  ...mergedValues(person, person),
-  notes: person.notes,
-});
+export const previewImport = async (scope: Scope, secrets: Secrets, file: ClientFile): Promise<Receipt> =>
+  decideLines(await planFor(scope, secrets), file);
 
-/** Plans against the rows as they are inside the transaction, so an edit made since the preview is kept. */
-export async function applyImport(tx: Write, secrets: Secrets, { lines }: ClientFile): Promise<Receipt> {
-  const { plan, receipt } = await planImport(tx, secrets, lines);
-  await inBatches(plan.created, async (batch) => {
+/** Plans against the clients as they are inside the transaction, so an edit made since the preview is kept. */
+export async function applyImport(tx: Write, secrets: Secrets, file: ClientFile): Promise<Receipt> {
+  return decideLines(await planFor(tx, secrets), file, async ({ created, filled, rows }) => {
     await tx.insert(
       'clients',
-      batch.map((person) => newClientRow(tx, person.id, fieldsOf(person))),
+      created.map(({ id, person }) => newClientRow(tx, id, { ...CLIENT_DEFAULTS, ...person })),
     );
-  });
-  await inBatches([...plan.updated], async (batch) => {
-    for (const person of batch) {
-      const { externalId, archived, ...columns } = clientColumns(tx, fieldsOf(person));
-      await tx.patch('clients', person.id, columns);
+    for (const { id, values } of filled) {
+      const fields = { ...clientFieldsOf(await tx.get('clients', id)), ...values };
+      await tx.patch('clients', id, clientColumns(tx, fields));
     }
+    await tx.insert('importedClientRows', rows);
   });
-  await tx.insert('importedClientRows', plan.newRows);
-  return receipt;
 }
 
 const MATCHED_BY = {
@@ -119,13 +116,14 @@ export function presentImport(
   file: ClientFile,
   dryRun: boolean,
 ): ClientImport {
-  const rows = listed.flatMap((decision): ClientImportRow[] => {
-    const line = file.lines[decision.index];
-    if (!line) return [];
+  const presentLine = (line: PersonLine): ClientImportRow[] => {
+    const decision = listed[line.line];
+    if (!decision) return [];
     const { outcome, sameAsLine } = decision;
     const clientId = dryRun && (outcome === 'created' || sameAsLine) ? null : decision.clientId;
     return [{ line: line.line, name: line.name, outcome, reason: reasonFor(decision, line), clientId }];
-  });
+  };
+  const rows = file.lines.flatMap((batch) => unpack(batch).flatMap(presentLine));
   const { created, updated, unchanged, skipped } = outcomes;
   return {
     imported: created,

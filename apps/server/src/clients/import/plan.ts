@@ -6,19 +6,44 @@ import {
   personKeys,
   type ClientRowOutcome,
   type Identifier,
+  type Identity,
 } from '@fleet/domain';
+import type { ClientRow } from '../tables';
 import type { Person } from './read-people';
 
-export interface KnownPerson extends Person {
-  id: string;
-  mergedIntoId: string | null;
-  erased: number;
+export const FILLABLE = [...MERGE_FIELDS, 'notes'] as const;
+type FillableField = (typeof FILLABLE)[number];
+
+export type RecordState = Pick<ClientRow, 'id' | 'mergedIntoId' | 'erased'>;
+
+/** Only what matching needs, since every client of the business is held at once. */
+interface Known extends Identity, RecordState {
+  birthDate: string | null;
+  /** A bit for each `FILLABLE` field that is empty. */
+  blanks: number;
   /** The line of this file that creates them. */
-  line?: number;
+  line: number | undefined;
 }
 
-export const FILLABLE = [...MERGE_FIELDS, 'notes'] as const;
-export type FillableField = (typeof FILLABLE)[number];
+const bitOf = (key: FillableField) => 1 << FILLABLE.indexOf(key);
+
+function knownOf(person: Person, { id, mergedIntoId, erased }: RecordState, line?: number): Known {
+  const { firstName, lastName, email, phone, licenceNumber, birthDate } = person;
+  const blanks = FILLABLE.reduce((bits, key) => (person[key] ? bits : bits | bitOf(key)), 0);
+  return {
+    id,
+    mergedIntoId,
+    erased,
+    firstName,
+    lastName,
+    email,
+    phone,
+    licenceNumber,
+    birthDate,
+    blanks,
+    line,
+  };
+}
 
 /** What becomes of a row. It holds no personal detail, so it can be stored for a repeated request. */
 export interface Decision {
@@ -30,40 +55,62 @@ export interface Decision {
   filled?: FillableField[];
 }
 
+interface TakenRow {
+  rowHash: string;
+  clientId: string;
+}
+
+/** To be saved in this order. */
+export interface Changes {
+  created: { id: string; person: Person }[];
+  filled: { id: string; values: Partial<Person> }[];
+  /** Remembered, so that a row is known again even after its client is edited, merged or erased. */
+  rows: TakenRow[];
+}
+
+const noChanges = (): Changes => ({ created: [], filled: [], rows: [] });
+
 /** Decides row by row, each against the known clients and the rows before it. */
 export class ImportPlan {
-  readonly created: KnownPerson[] = [];
-  readonly updated = new Set<KnownPerson>();
-  /** To remember, so that these rows are known again even after their client is edited, merged or erased. */
-  readonly newRows: { rowHash: string; clientId: string }[] = [];
-  private readonly byId = new Map<string, KnownPerson>();
-  private readonly byIdentifier = new PersonIndex<KnownPerson>();
-  private readonly byDetails = new Map<string, string>();
-  private readonly byEarlierImport = new Map<string, string>();
+  private changes = noChanges();
+  private readonly byId = new Map<string, Known>();
+  private readonly byIdentifier = new PersonIndex<Known>();
+  /** Those with no identifier, who can only be matched by having all the same details. */
+  private readonly byDetails = new Map<string, Known>();
+  private readonly byEarlierRow = new Map<string, Known | undefined>();
 
   constructor(private readonly fingerprint: (text: string) => string) {}
 
-  know(person: KnownPerson): void {
-    this.byId.set(person.id, person);
-    if (person.erased) return;
-    this.byIdentifier.add(person);
-    this.byDetails.set(this.hashOf(person), person.id);
+  know(client: Person & RecordState): void {
+    const known = knownOf(client, client);
+    this.byId.set(known.id, known);
+    if (known.erased) return;
+    if (known.email || known.phone || known.licenceNumber) this.byIdentifier.add(known);
+    else this.byDetails.set(this.hashOf(client), known);
   }
 
-  knowRow({ rowHash, clientId }: { rowHash: string; clientId: string }): void {
-    this.byEarlierImport.set(rowHash, clientId);
+  knowRow({ rowHash, clientId }: TakenRow): void {
+    this.byEarlierRow.set(rowHash, this.byId.get(clientId));
   }
 
   decide(person: Person, line: number): Decision {
     const rowHash = this.hashOf(person);
     const match = this.match(person, rowHash);
-    const decision = match ? this.fillBlanks(match.known, person, match.by) : this.create(person, line);
-    if (decision.clientId && !this.byEarlierImport.has(rowHash)) {
-      const row = { rowHash, clientId: match?.record.id ?? decision.clientId };
-      this.newRows.push(row);
-      this.knowRow(row);
+    const record = match?.person ?? this.create(person, line);
+    if (!this.byEarlierRow.has(rowHash)) {
+      this.changes.rows.push({ rowHash, clientId: record.id });
+      this.byEarlierRow.set(rowHash, record);
     }
-    return decision;
+    return match
+      ? this.fillBlanks(this.survivorOf(record), person, match.by)
+      : { outcome: 'created', clientId: record.id };
+  }
+
+  /** What the rows decided since the last call ask for. */
+  takeChanges(): Changes {
+    const { changes } = this;
+    this.changes = noChanges();
+    return changes;
   }
 
   private hashOf(person: Person): string {
@@ -72,42 +119,42 @@ export class ImportPlan {
     return this.fingerprint(JSON.stringify([name, licence, phone, email, person.birthDate, ...places]));
   }
 
-  private survivorOf(record: KnownPerson): KnownPerson {
+  private survivorOf(record: Known): Known {
     const survivor = record.mergedIntoId && this.byId.get(record.mergedIntoId);
     return survivor ? this.survivorOf(survivor) : record;
   }
 
-  private match(person: Person, rowHash: string) {
-    const found = (record: KnownPerson, by: Decision['matchedBy']) => ({
-      record,
-      known: this.survivorOf(record),
-      by,
-    });
-    const same = this.byId.get(this.byEarlierImport.get(rowHash) ?? this.byDetails.get(rowHash) ?? '');
-    if (same) return found(same, 'row');
+  private match(person: Person, rowHash: string): { person: Known; by: Decision['matchedBy'] } | null {
+    const same = this.byEarlierRow.get(rowHash) ?? this.byDetails.get(rowHash);
+    if (same) return { person: same, by: 'row' };
     const similar = this.byIdentifier.match(person);
     // A father and son can share a name and a phone, but not a date of birth.
     const born = similar?.person.birthDate;
     const isAnother = born && person.birthDate && born !== person.birthDate && similar.by !== 'licence';
-    return similar && !isAnother ? found(similar.person, similar.by) : null;
+    return isAnother ? null : similar;
   }
 
-  private create(person: Person, line: number): Decision {
-    const created = Object.assign(person, { id: randomUUID(), mergedIntoId: null, erased: 0, line });
-    this.created.push(created);
-    this.byId.set(created.id, created);
-    this.byIdentifier.add(created);
-    return { outcome: 'created', clientId: created.id };
+  private create(person: Person, line: number): Known {
+    // Lower-casing gives one flat string; randomUUID's own is a tree of pieces ten times the size.
+    const known = knownOf(person, { id: randomUUID().toLowerCase(), mergedIntoId: null, erased: 0 }, line);
+    this.changes.created.push({ id: known.id, person });
+    this.byIdentifier.add(known);
+    return known;
   }
 
-  private fillBlanks(known: KnownPerson, person: Person, matchedBy: Decision['matchedBy']): Decision {
+  private fillBlanks(known: Known, person: Person, matchedBy: Decision['matchedBy']): Decision {
     if (known.erased) return { outcome: 'skipped', clientId: null };
-    const filled = FILLABLE.filter((key) => !known[key] && person[key]);
+    const filled = FILLABLE.filter((key) => known.blanks & bitOf(key) && person[key]);
     const decision = { clientId: known.id, matchedBy, sameAsLine: known.line };
     if (filled.length === 0) return { ...decision, outcome: 'unchanged' };
-    Object.assign(known, Object.fromEntries(filled.map((key) => [key, person[key]])));
+
+    this.changes.filled.push({
+      id: known.id,
+      values: Object.fromEntries(filled.map((key) => [key, person[key]])),
+    });
+    for (const key of filled) known.blanks &= ~bitOf(key);
+    for (const key of ['email', 'phone', 'licenceNumber', 'birthDate'] as const) known[key] ??= person[key];
     this.byIdentifier.add(known);
-    if (known.line === undefined) this.updated.add(known);
     return { ...decision, outcome: 'updated', filled };
   }
 }

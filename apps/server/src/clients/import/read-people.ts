@@ -30,7 +30,7 @@ function personIn(
 ): Person {
   if (!name.firstName || !name.lastName) {
     throw new CellProblem(
-      `The ${name.firstName ? 'last' : name.lastName ? 'first' : 'whole'} name is missing.`,
+      `The ${name.firstName ? 'last name' : name.lastName ? 'first name' : 'name'} is missing.`,
     );
   }
   const { data, error } = personSchema.safeParse({
@@ -51,8 +51,13 @@ function personIn(
   throw row.problem(key, `cannot be used. ${issue?.message}`);
 }
 
+/** A file's lines, packed in batches outside the heap, which 100,000 of them as objects would nearly fill. */
+export type PackedLines = Buffer[];
+
+export const unpack = (batch: Buffer): PersonLine[] => JSON.parse(batch.toString()) as PersonLine[];
+
 /** Each row as a client that the form would accept, or with the reason why not. */
-export function readPeople(table: Table<ClientColumn>, country: string): Promise<PersonLine[]> {
+export function readPeople(table: Table<ClientColumn>, country: string): Promise<PackedLines> {
   function readLine(row: TableRow<ClientColumn>): PersonLine {
     const name = nameInRow(row, table.headingOf('fullName'));
     const [line, shown] = [row.line, oneLine(fullName(name).slice(0, MOST_NAME_SHOWN))];
@@ -63,5 +68,5 @@ export function readPeople(table: Table<ClientColumn>, country: string): Promise
       throw error;
     }
   }
-  return readInBatches(table.rows, async (rows) => rows.map(readLine));
+  return readInBatches(table.rows, async (rows) => [Buffer.from(JSON.stringify(rows.map(readLine)))]);
 }
