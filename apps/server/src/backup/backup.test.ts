@@ -34,7 +34,7 @@ test('a backup taken while the server writes restores whole: rows, photos, PDFs 
   let taken;
   void runProgram(['backup', folder], live.settings).then((result) => (taken = result));
   while (!taken) await busy.post(`/bookings/${(await busy.addBooking({ status: 'confirmed' })).id}/invoice`);
-  expect(taken).toMatchObject({ exitCode: 0 });
+  expect(taken).toEqual({ exitCode: 0, output: `Backed up to ${folder}\n` });
   expect(await runProgram(['restore', folder], restored.settings)).toMatchObject({ exitCode: 0 });
 
   const rowsIn = ({ settings }) => withDatabase(settings, (db) => allRows(db, owner.businessId));

@@ -49,6 +49,8 @@ export const copyFromPostgres = (url: string, path: string): Promise<void> =>
       .setIsolationLevel('repeatable read')
       .execute(async (snapshot) => {
         for (const table of tablesOf(file)) {
+          // A migration may have given the table its first rows.
+          await sql`delete from ${sql.table(table)}`.execute(copy);
           await sql`declare copied cursor for select * from ${sql.table(table)}`.execute(snapshot);
           for (;;) {
             const { rows } = await sql<AnyRow>`fetch ${sql.lit(ROWS_AT_ONCE)} from copied`.execute(snapshot);

@@ -85,7 +85,9 @@ test('another business gets 404 for any of our ids, in a path, a query or a body
 
     for (const ours of Object.values(agency.ids)) {
       if (hasPathId) check(operation, await call(stranger, operation, ours, ownFor), [404]);
-      for (const reference of references) {
+      // A review's id is not a UUID, and `exceptId` only leaves a record out of the caller's own list.
+      if (ours === agency.ids.review) continue;
+      for (const reference of references.filter((name) => name !== 'exceptId')) {
         const idFor = (name) => (name === reference ? ours : ownFor(name));
         check(operation, await call(stranger, operation, ownFor(operation.path), idFor), [404]);
       }
