@@ -16,8 +16,11 @@ export async function forgetClientsInImports(tx: Write, clientIds: readonly stri
     .execute();
   await forgetDrivers(tx, drivers);
   await forgetNotesInJoins(tx, clientIds);
-  const bookings = tx.from('bookings').select('id').where('clientId', 'in', clientIds);
-  await tx.update('platformRentals').set({ nameHash: null }).where('bookingId', 'in', bookings).execute();
+  await tx
+    .update('platformRentals')
+    .set({ nameHash: null })
+    .where('matchedClientId', 'in', clientIds)
+    .execute();
 }
 
 /** What the platform paid or kept besides the revenue, on the rentals that end in a period. */

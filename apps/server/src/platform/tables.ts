@@ -61,6 +61,8 @@ export interface LinkRow extends Scoped {
   vehicleId: string;
   vehicleMatch: VehicleMatch;
   clientMatch: ClientMatch;
+  /** The client that the import chose, and a hash of their name if nothing else identified them. */
+  matchedClientId: string;
   nameHash: string | null;
   /** The `Question`s that wait for a person, with spaces between. */
   questions: string | null;
@@ -84,7 +86,7 @@ export type TaskKind =
 export interface TaskRow extends Scoped {
   address: string;
   kind: TaskKind;
-  /** The id that it asks for; empty for a list. */
+  /** The id that it asks for; for a list, how many pages came before. */
   subject: string;
   /** The rental that cannot be applied before this is done. */
   rentalId: string | null;

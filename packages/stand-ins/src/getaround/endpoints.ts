@@ -7,6 +7,8 @@ export interface Reading {
   dateFilter: 'booked' | 'period';
   /** Whether a cancelled rental stays listed and readable. */
   cancelledRentals: 'kept' | 'gone';
+  /** The largest page that it gives, whatever is asked for. */
+  mostPerPage: number;
 }
 
 export interface Answer {
@@ -18,9 +20,9 @@ export interface Answer {
 export const refusal = (status: number, message: string): Answer => ({ status, body: { error: message } });
 const record = (body: unknown): Answer => (body ? { status: 200, body } : refusal(404, 'Not found'));
 
-function paged(url: URL, items: unknown[]): Answer {
+function paged(url: URL, most: number, items: unknown[]): Answer {
   const page = Number(url.searchParams.get('page') ?? 1);
-  const size = Math.min(100, Number(url.searchParams.get('per_page') ?? 30));
+  const size = Math.min(most, Number(url.searchParams.get('per_page') ?? 30));
   if (![page, size].every((n) => Number.isInteger(n) && n > 0)) return refusal(422, 'Invalid page');
   const next = new URL(url);
   next.searchParams.set('page', String(page + 1));
@@ -28,7 +30,7 @@ function paged(url: URL, items: unknown[]): Answer {
   return { status: 200, body: items.slice((page - 1) * size, page * size), headers };
 }
 
-function dated(url: URL, list: (range: Period) => unknown[]): Answer {
+function dated(url: URL, most: number, list: (range: Period) => unknown[]): Answer {
   const [start = NaN, end = NaN] = ['start_date', 'end_date']
     .map((name) => url.searchParams.get(name) ?? '')
     .map((given) =>
@@ -36,7 +38,7 @@ function dated(url: URL, list: (range: Period) => unknown[]): Answer {
     );
   if (!(start <= end)) return refusal(422, 'start_date and end_date must be ISO 8601 times, in order');
   if (end - start > 30 * DAY_MS) return refusal(422, 'The date range cannot exceed 30 days');
-  return paged(url, list({ start, end }));
+  return paged(url, most, list({ start, end }));
 }
 
 const within = (instant: string, { start, end }: Period) =>
@@ -51,6 +53,7 @@ const handoversIn = (handovers: Map<number, Handover>) => (range: Period) =>
 
 /** Answers an authenticated GET. `path` is what follows `/owner/v1`. */
 export function answer(account: Account, reading: Reading, path: string, url: URL): Answer {
+  const { mostPerPage } = reading;
   const id = Number(/\d+/.exec(path)?.[0]);
   const isVisible = (rentalId: number) =>
     account.rentals.has(rentalId) &&
@@ -63,7 +66,7 @@ export function answer(account: Account, reading: Reading, path: string, url: UR
 
   switch (path.replace(/\d+/, ':id')) {
     case '/rentals.json':
-      return dated(url, (range) =>
+      return dated(url, mostPerPage, (range) =>
         idsOf(
           [...account.rentals.values()].filter((rental) => isVisible(rental.id) && isListed(rental, range)),
         ),
@@ -76,18 +79,20 @@ export function answer(account: Account, reading: Reading, path: string, url: UR
       return record(isVisible(id) && account.checkouts.get(id));
     case '/rentals/:id/invoices.json':
       return isVisible(id)
-        ? paged(url, idsOf(invoices().filter((one) => one.product_id === id)))
+        ? paged(url, mostPerPage, idsOf(invoices().filter((one) => one.product_id === id)))
         : record(null);
     case '/checkins.json':
-      return dated(url, handoversIn(account.checkins));
+      return dated(url, mostPerPage, handoversIn(account.checkins));
     case '/checkouts.json':
-      return dated(url, handoversIn(account.checkouts));
+      return dated(url, mostPerPage, handoversIn(account.checkouts));
     case '/invoices.json':
-      return dated(url, (range) => idsOf(invoices().filter((one) => within(one.emitted_at, range))));
+      return dated(url, mostPerPage, (range) =>
+        idsOf(invoices().filter((one) => within(one.emitted_at, range))),
+      );
     case '/invoices/:id.json':
       return record(account.invoices.get(id));
     case '/cars.json':
-      return paged(url, idsOf(account.cars.values()));
+      return paged(url, mostPerPage, idsOf(account.cars.values()));
     case '/cars/:id.json':
       return record(account.cars.get(id));
     case '/users/:id.json':

@@ -39,6 +39,7 @@ export class GetaroundStandIn extends Account implements Reading {
   webhookSecret = '';
   dateFilter: Reading['dateFilter'] = 'booked';
   cancelledRentals: Reading['cancelledRentals'] = 'kept';
+  mostPerPage = 100;
   /** Every request so far; `path` is what follows `/owner/v1`, without the query. */
   requests: { path: string; at: number }[] = [];
   private faults: (Fault & { after: number; times: number })[] = [];
@@ -59,6 +60,7 @@ export class GetaroundStandIn extends Account implements Reading {
     this.webhookSecret = options.webhookSecret ?? 'stand-in-webhook-secret';
     this.dateFilter = options.dateFilter ?? 'booked';
     this.cancelledRentals = options.cancelledRentals ?? 'kept';
+    this.mostPerPage = options.mostPerPage ?? 100;
     if (!options.empty) this.addSampleRentals();
   }
 

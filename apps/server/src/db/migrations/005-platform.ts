@@ -13,7 +13,7 @@ export const createPlatform = [
   `create table "platformRentals" (
     ${SCOPED}, platform text not null, "externalId" text not null, "bookingId" text not null, via text not null,
     "vehicleId" text not null, "vehicleMatch" text not null, "clientMatch" text not null, "nameHash" text,
-    questions text, last text not null, primary key ("businessId", "externalId", platform))`,
+    "matchedClientId" text not null, questions text, last text not null, primary key ("businessId", "externalId", platform))`,
   index('platformRentals', 'booking', ['bookingId']),
   `${index('platformRentals', 'asking', ['questions'])} where questions is not null`,
 

@@ -178,6 +178,17 @@ test('rows with one full name and nothing else are one client, in later files to
   await agency.upload(csv(headings, `1,AA-1,Zoé,Müller,${MARCH},1`, `2,AA-2,ZOE,MULLER,${MARCH},1`));
   await agency.upload(csv(headings, `3,AA-3,Zoé,Müller,${MARCH},1`));
   expect(await agency.clients()).toMatchObject([{ bookingCount: 3 }]);
+
+  const { clientId } = await agency.bookingOf('1');
+  const typed = await agency.owner.addClient({ firstName: 'Zoé', lastName: 'Müller-Roy' });
+  await agency.owner.post(`/clients/${typed.id}/merge`, { otherId: clientId });
+  await agency.upload(
+    csv(headings, `4,AA-4,Zoé,Müller,${MARCH},1`, `5,AA-5,,,${MARCH},1`, `6,AA-6,,,${MARCH},1`),
+  );
+  expect(await agency.clients()).toMatchObject([
+    { firstName: 'Unnamed', bookingCount: 2 },
+    { id: typed.id, bookingCount: 4 },
+  ]);
 });
 
 test('a Getaround file and a later token do not double a rental, and the file then gives way', async () => {

@@ -27,6 +27,7 @@ export async function previewRentals(
 ): Promise<SyncRun> {
   try {
     return await database.write(businessId, async (tx) => {
+      // A sync may hold the lease. It gets its row back with everything else.
       await tx.deleteFrom('syncRuns').where('status', '=', 'running').execute();
       throw new Rehearsal(await readRun(tx, await importRentals(tx, batch)));
     });

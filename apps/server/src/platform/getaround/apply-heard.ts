@@ -7,7 +7,7 @@ import { loadConnection } from '../connection-queries';
 import { applyRentals, type Applied } from '../reconcile/apply';
 import { isLongOver, type PlatformRental, type UnreadableRental } from '../rental';
 import type { HeardRentalRow } from '../tables';
-import { historyStart } from './agenda';
+
 import { factsOf } from './heard';
 import { dropAppliedPeople, partiesOf, unappliedPeople } from './parties';
 import { queueTasks, STAGE } from './tasks';
@@ -35,6 +35,12 @@ async function readInFull(tx: Write) {
     isLongOver(details.ends_at, tx.now) &&
     invoicesUnreadUntil > Math.min(details.booked_at ?? Infinity, details.starts_at);
 
+  await tx
+    .update('getaroundRentals')
+    .set({ pending: 0 })
+    .where('pending', '=', 1)
+    .where('standing', '=', 'beforeHistory')
+    .execute();
   const pending = await tx
     .from('getaroundRentals')
     .selectAll()
@@ -53,14 +59,15 @@ export async function applyHeard(
   secrets: Secrets,
   setAside: UnreadableRental[],
 ): Promise<Applied> {
-  const connection = await loadConnection(tx);
-  const includesVat = connection.pricesIncludeVat === 1;
-  const wantedFrom = historyStart(tx, connection);
+  const includesVat = (await loadConnection(tx)).pricesIncludeVat === 1;
+
   const { ready, nothingQueued } = await readInFull(tx);
-  const isWanted = ({ details, appliedUserId }: RentalFacts) =>
-    appliedUserId ?? (details?.ends_at ?? Infinity) >= wantedFrom;
-  const wanted = ready.map(({ facts }) => facts).filter(isWanted);
-  const parties = await partiesOf(tx, wanted, { stage: STAGE.history, at: 0 });
+
+  const parties = await partiesOf(
+    tx,
+    ready.map(({ facts }) => facts),
+    { stage: STAGE.history, at: 0 },
+  );
   await queueTasks(tx, parties.missing);
 
   const rentals: PlatformRental[] = [];
@@ -69,11 +76,8 @@ export async function applyHeard(
     for (const heard of batch) {
       const { id, facts } = heard;
       const { details, problem } = facts;
-      if (!isWanted(facts)) {
-        heard.standing = 'beforeHistory';
-      } else if (!parties.areKnown(facts)) {
-        continue;
-      } else if (problem && !(details && facts.cancelled)) {
+      if (!parties.areKnown(facts)) continue;
+      if (problem && !(details && facts.cancelled)) {
         unreadable.push({ externalId: id, reason: problem });
       } else if (details) {
         const rental = toRental(

@@ -28,6 +28,8 @@ interface Taking {
 }
 
 const PICK_UP_EARLY_MS = 2 * DAY_MS;
+/** Far more than four weeks can fill. It ends a list whose pages lead in a circle. */
+const MOST_PAGES = 500;
 
 /** Those that are new to us, or that could never be read. */
 async function queueUnknownRentals(tx: Write, ids: readonly string[], place: Place) {
@@ -50,8 +52,10 @@ async function takeList({ tx, task, reply }: Taking, kind: ListKind): Promise<vo
   const ids =
     reply.found && (listsHandovers ? replies.handoverList : replies.idList).safeParse(reply.body).data;
   if (!ids) throw new PlatformFailure(NOT_UNDERSTOOD);
-  if (reply.next && reply.next !== task.address && ids.length > 0)
-    await queueTasks(tx, [{ ...task, address: reply.next }]);
+  const pagesRead = Number(task.subject) + 1;
+  if (reply.next && ids.length > 0 && pagesRead < MOST_PAGES) {
+    await queueTasks(tx, [{ ...task, address: reply.next, subject: String(pagesRead) }]);
+  }
 
   if (kind === 'invoiceList') {
     const known = await heardRecords(tx, 'invoice', ids);
@@ -87,7 +91,12 @@ async function takeRental({ tx, task, reply, thorough }: Taking): Promise<void> 
 
   const facts = await hear(tx, id, () => ({ details, gone: false, problem: undefined }));
   const connection = await loadConnection(tx);
-  if (!facts.appliedUserId && details.ends_at < historyStart(tx, connection)) return;
+  if (!facts.appliedUserId) {
+    const isWanted = details.ends_at >= historyStart(tx, connection);
+    if (!isWanted || !facts.dropOff)
+      await tx.patch('getaroundRentals', id, { standing: isWanted ? 'watched' : 'beforeHistory' });
+    if (!isWanted) return;
+  }
 
   const named = task.stage === STAGE.event;
   const isHistory = !named && !facts.appliedUserId && details.ends_at < tx.now - RECENT_MS;

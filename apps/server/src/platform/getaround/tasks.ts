@@ -51,7 +51,7 @@ export function listTasks(kind: ListKind, from: number, until: number, stage: nu
   for (let start = windowStart(from); start < until; start += WINDOW_MS) {
     const at = start + WINDOW_MS;
     const query = new URLSearchParams({ start_date: spell(start), end_date: spell(at), per_page: '100' });
-    tasks.push({ address: `${LISTS[kind]}.json?${query}`, kind, subject: '', rentalId: null, stage, at });
+    tasks.push({ address: `${LISTS[kind]}.json?${query}`, kind, subject: '0', rentalId: null, stage, at });
   }
   return tasks;
 }

@@ -1,7 +1,7 @@
 // "Same rental": two records of one rental become one booking.
 import { randomUUID } from 'node:crypto';
 import { saveBookings } from '../../bookings/save';
-import { readInBatches } from '../../db/batches';
+import { letOthersRun } from '../../db/batches';
 import type { Write } from '../../db/scope';
 import { forbiddenByRule } from '../../errors';
 import { linkRowsOf, saveLink, toLink } from '../links';
@@ -61,9 +61,10 @@ export async function joinTwins(tx: Write, bookingIds?: readonly string[]): Prom
   const twins = (await overlapsOf(tx)).filter(
     ({ likelyTwins, ours, theirs }) => likelyTwins && (!only || only.has(ours.id) || only.has(theirs.id)),
   );
-  return readInBatches(twins, async (batch) => {
-    const joinIds = [];
-    for (const { ours, theirs } of batch) joinIds.push((await joinBookings(tx, ours.id, theirs.id)).joinId);
-    return joinIds;
-  });
+  const joinIds = [];
+  for (const { ours, theirs } of twins) {
+    joinIds.push((await joinBookings(tx, ours.id, theirs.id)).joinId);
+    await letOthersRun();
+  }
+  return joinIds;
 }

@@ -10,7 +10,7 @@ import { linkRow, linksByExternalId, saveLink, type Link } from '../links';
 import type { RentalBatch } from '../rental';
 import { ClientMatcher, type ClientChanges } from './client-matcher';
 import { planRental, type Planning, type RentalPlan } from './plan';
-import { loadClientMatcher, loadVehicleMatcher, NO_CLIENTS } from './queries';
+import { loadClientMatcher, loadVehicleMatcher } from './queries';
 import type { VehicleChanges } from './vehicle-matcher';
 
 export interface Applied {
@@ -83,7 +83,7 @@ async function planBatch(
     vehicles,
     clients: needsClients(batch, links)
       ? await loadClientMatcher(tx, platform, via === 'file')
-      : new ClientMatcher(NO_CLIENTS),
+      : new ClientMatcher(),
     wording: { ...tx.business, plateOf: (id) => vehicles.plateOf(id) },
     defaultVatBp: tx.business.defaultVatBp,
     connected: Boolean(connection?.token),
@@ -102,7 +102,7 @@ async function planBatch(
 /** Turns a source's rentals into bookings, vehicles and clients, giving way to other requests as it goes. */
 export async function applyRentals(tx: Write, batch: RentalBatch): Promise<Applied> {
   const { planning, plans } = await planBatch(tx, batch);
-  const [vehicles, clients] = [planning.vehicles.takeChanges(), planning.clients.takeChanges()];
+  const [vehicles, clients] = [planning.vehicles.changes, planning.clients.changes()];
   const changes = plans.flatMap((plan) => plan.change ?? []);
 
   await saveVehicles(tx, vehicles);

@@ -8,14 +8,6 @@ export interface KnownClient extends PlatformPerson {
   doNotRent: boolean;
 }
 
-export interface KnownClients {
-  clients: readonly KnownClient[];
-  /** Client ids, by this platform's id for the person. */
-  byExternalId: ReadonlyMap<string, string>;
-  /** Client ids, by the `nameHash` of earlier rentals. */
-  byNameHash: ReadonlyMap<string, string>;
-}
-
 export interface ClientChanges {
   created: KnownClient[];
   changed: KnownClient[];
@@ -32,28 +24,28 @@ export const PERSON_DETAILS = [
   'birthDate',
 ] as const;
 
+const isUnnamed = (person: PlatformPerson) => fullName(person) === fullName(UNNAMED_PERSON);
+
 /** Stands for a person known by a full name and nothing else; null for anyone else. */
 export function nameHashOf(person: PlatformPerson): string | null {
   if (person.externalId ?? person.email ?? person.phone ?? person.licenceNumber) return null;
-  if (!isFullName(person) || fullName(person) === fullName(UNNAMED_PERSON)) return null;
+  if (!isFullName(person)) return null;
   return createHash('sha256').update(nameKey(person)).digest('base64url');
 }
 
 /** Finds a platform's people among the clients, from the strongest sign down, and notes what must be written. */
 export class ClientMatcher {
   private readonly byId = new Map<string, KnownClient>();
-  private readonly byExternalId: Map<string, string>;
-  private readonly byNameHash: Map<string, string>;
   private readonly index = new PersonIndex<KnownClient>();
   private readonly created = new Set<KnownClient>();
   private readonly changed = new Set<KnownClient>();
-  private externalIds: ClientChanges['externalIds'] = [];
+  private readonly externalIds: ClientChanges['externalIds'] = [];
 
-  constructor(known: KnownClients) {
-    this.byExternalId = new Map(known.byExternalId);
-    this.byNameHash = new Map(known.byNameHash);
-    for (const client of known.clients) this.remember({ ...client });
-  }
+  constructor(
+    /** Client ids, by this platform's id for the person and by the `nameHash` of earlier rentals. */
+    private readonly byExternalId = new Map<string, string>(),
+    private readonly byNameHash = new Map<string, string>(),
+  ) {}
 
   holderOf(externalId: string | null): KnownClient | undefined {
     return externalId === null ? undefined : this.byId.get(this.byExternalId.get(externalId) ?? '');
@@ -82,13 +74,8 @@ export class ClientMatcher {
     if (client) this.take(client, person, (field, ours) => ours === null || cameFromPlatform(field, ours));
   }
 
-  /** What has come up since the last call. */
-  takeChanges(): ClientChanges {
-    const changes = { created: [...this.created], changed: [...this.changed], externalIds: this.externalIds };
-    this.created.clear();
-    this.changed.clear();
-    this.externalIds = [];
-    return changes;
+  changes(): ClientChanges {
+    return { created: [...this.created], changed: [...this.changed], externalIds: this.externalIds };
   }
 
   private find(
@@ -100,7 +87,9 @@ export class ClientMatcher {
     const identified = this.index.match(person);
     if (identified) return { client: identified.person, by: identified.by };
     const namesake = this.byId.get((nameHash && this.byNameHash.get(nameHash)) ?? '');
-    return namesake ? { client: namesake, by: 'name' } : null;
+    // Nameless rows share one client, until somebody gives that client a name.
+    const wasNamed = namesake && isUnnamed(person) && !isUnnamed(namesake);
+    return namesake && !wasNamed ? { client: namesake, by: 'name' } : null;
   }
 
   private create(person: PlatformPerson): KnownClient {
@@ -140,7 +129,7 @@ export class ClientMatcher {
     if (!this.created.has(client)) this.changed.add(client);
   }
 
-  private remember(client: KnownClient): void {
+  remember(client: KnownClient): void {
     this.byId.set(client.id, client);
     if (!client.erased) this.index.add(client);
   }

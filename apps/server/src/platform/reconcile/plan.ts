@@ -85,6 +85,7 @@ function planNew(rental: PlatformRental, planning: Planning): RentalPlan {
     vehicleId: vehicle.id,
     vehicleMatch: vehicle.by,
     clientMatch,
+    matchedClientId: client.id,
     nameHash: nameHashOf(rental.person),
   };
   return {

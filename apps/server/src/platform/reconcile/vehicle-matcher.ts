@@ -32,7 +32,7 @@ export class VehicleMatcher {
   private readonly byId = new Map<string, KnownVehicle>();
   private readonly byPlate = new Map<string, KnownVehicle>();
   private readonly byAlias = new Map<string, KnownVehicle | undefined>();
-  private changes: VehicleChanges = { created: [], identified: [], aliases: [] };
+  readonly changes: VehicleChanges = { created: [], identified: [], aliases: [] };
 
   constructor(
     private readonly platform: string,
@@ -65,13 +65,6 @@ export class VehicleMatcher {
 
   plateOf(id: string): string {
     return this.byId.get(id)?.plate ?? '';
-  }
-
-  /** What has come up since the last call. */
-  takeChanges(): VehicleChanges {
-    const { changes } = this;
-    this.changes = { created: [], identified: [], aliases: [] };
-    return changes;
   }
 
   private alias(source: string, externalId: string, vehicle: KnownVehicle): void {

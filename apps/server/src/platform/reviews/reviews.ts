@@ -7,7 +7,7 @@ import {
 } from '@fleet/domain';
 import { LRUCache } from 'lru-cache';
 import { countDuplicates, openPairs } from '../../clients/duplicates';
-import { inBatches } from '../../db/batches';
+import { letOthersRun } from '../../db/batches';
 import type { Scope, Write } from '../../db/scope';
 import { invalid, Refusal } from '../../errors';
 import { latestFirst, pageBy } from '../in-memory-page';
@@ -25,12 +25,11 @@ function groupMatter(group: NonNullable<Matter['group']>, first: Matter, members
     label,
     carryOut: async (tx) => {
       const joinIds: string[] = [];
-      await inBatches(members, async (batch) => {
-        for (const { choices } of batch) {
-          const done = await choices.find(({ choice }) => choice === shared.choice)?.carryOut(tx);
-          joinIds.push(...(done?.joinIds ?? []));
-        }
-      });
+      for (const { choices } of members) {
+        const done = await choices.find(({ choice }) => choice === shared.choice)?.carryOut(tx);
+        joinIds.push(...(done?.joinIds ?? []));
+        await letOthersRun();
+      }
       return { joinIds };
     },
   });

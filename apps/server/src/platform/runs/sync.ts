@@ -104,7 +104,7 @@ async function isCalledFor(tx: Write, connection: Connection): Promise<boolean> 
 async function succeed(tx: Write, services: Services, run: RunRow, fetched: Fetched): Promise<void> {
   const applied = await applyHeard(tx, services.secrets, fetched.setAside);
   const left = await backlogOf(tx, services.settings.GETAROUND_RATE_PER_MIN);
-  await completeRun(tx, run, applied, left);
+  await completeRun(tx, run, applied, left && { ...left, rentals: await countHeardRentals(tx, 'pending') });
   await saveConnection(tx, {
     wakeAt: left || (await isCalledFor(tx, await loadConnection(tx))) ? tx.now : null,
     ...(fetched.answered && { lastSuccessAt: tx.now, lastError: null, tokenRefused: 0 }),
