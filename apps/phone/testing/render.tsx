@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { KitProvider } from '@/components/kit/KitProvider';
 import { FleetProvider } from '@/components/sync/FleetProvider';
+import { RootNavigator } from '@/navigation/RootNavigator';
 import { fakeFleet } from './fake-fleet';
 
 type Options = Parameters<typeof fakeFleet>[0];
@@ -22,7 +23,6 @@ async function renderWithProviders(element: ReactElement, options: Options) {
 
 /** Opens the whole app at a link, such as `vehicles/<id>`. The owner is signed in unless the options say otherwise. */
 export function renderApp(link: string, options?: Options) {
-  const { RootNavigator } = require('@/navigation/RootNavigator');
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`fleetmanager://${link}`);
   return renderWithProviders(<RootNavigator />, options);
 }

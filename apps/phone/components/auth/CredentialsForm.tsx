@@ -9,6 +9,7 @@ import { SubmitButton } from '../kit/form/SubmitButton';
 import { TextField } from '../kit/form/TextField';
 import { useSubmit } from '../kit/form/useSubmit';
 import { useZodForm } from '../kit/form/useZodForm';
+import { EmailField } from './EmailField';
 
 const PURPOSES = {
   signIn: {
@@ -47,13 +48,9 @@ export function CredentialsForm({ purpose, email = '', inviteCode = '' }: Props)
 
   return (
     <>
-      <TextField
+      <EmailField
         control={form.control}
         name="email"
-        label="E-mail"
-        kind="email"
-        icon="mail-outline"
-        autoComplete="email"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />

@@ -1,9 +1,9 @@
 import { resetRequestSchema } from '@fleet/domain';
 import { useSession } from '@/hooks/useSession';
 import { SubmitButton } from '../kit/form/SubmitButton';
-import { TextField } from '../kit/form/TextField';
 import { useSubmit } from '../kit/form/useSubmit';
 import { useZodForm } from '../kit/form/useZodForm';
+import { EmailField } from './EmailField';
 
 export function ResetRequestForm({ email, onSent }: { email: string; onSent: (email: string) => void }) {
   const { requestReset } = useSession();
@@ -14,15 +14,7 @@ export function ResetRequestForm({ email, onSent }: { email: string; onSent: (em
   });
   return (
     <>
-      <TextField
-        control={form.control}
-        name="email"
-        label="E-mail"
-        kind="email"
-        icon="mail-outline"
-        autoComplete="email"
-        onSubmitEditing={submit}
-      />
+      <EmailField control={form.control} name="email" onSubmitEditing={submit} />
       <SubmitButton control={form.control} label="Send reset link" icon="send-outline" onPress={submit} />
     </>
   );

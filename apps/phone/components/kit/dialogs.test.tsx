@@ -1,11 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { renderPart } from '@/testing/render';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { useDialogs } from './useDialogs';
 
-const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
+}
 
 function Action({ run }) {
   const dialogs = useDialogs();
