@@ -52,11 +52,7 @@ async function tablesHolding(pattern: RegExp) {
 
 test('erasing leaves no personal detail but the name on an invoice, and nothing brings them back', async () => {
   const { owner, id, twinId, invoice, mergeId } = await clientWithAPast();
-  expect(await tablesHolding(ELSEWHERE)).toEqual([
-    'bookings',
-    'clientMerges',
-    'clients',
-  ]);
+  expect(await tablesHolding(ELSEWHERE)).toEqual(['bookings', 'clientMerges', 'clients']);
   expect(await owner.post(`/clients/${id}/erase`)).toMatchObject({
     erased: true,
     totals: { spent: 120, owed: 120 },
