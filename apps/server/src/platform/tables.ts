@@ -1,4 +1,4 @@
-import type { ClientMatch, RentalOutcome, SyncRunSummary, SyncTrigger, VehicleMatch } from '@fleet/domain';
+import type { ClientMatch, SyncRunSummary, SyncTrigger, VehicleMatch } from '@fleet/domain';
 import type { Flag, Scoped } from '../db/columns';
 
 export interface ConnectionRow extends Scoped {
@@ -44,11 +44,13 @@ export interface RunRow extends Scoped {
   progress: string;
 }
 
-export interface OutcomeRow extends Scoped, Omit<RentalOutcome, 'changes'> {
+/** A run's outcomes, a few hundred to a row. */
+export interface OutcomeRow extends Scoped {
   runId: string;
+  /** Of its first outcome. */
   position: number;
-  /** JSON of `FieldChange[]`. */
-  changes: string;
+  /** JSON of `RentalOutcome[]`. */
+  items: string;
 }
 
 /** Ties a platform's rental to its booking, and outlives the booking so that a deletion stays. */

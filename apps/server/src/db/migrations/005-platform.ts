@@ -24,8 +24,7 @@ export const createPlatform = [
   index('syncRuns', 'time', ['at']),
   `create unique index "syncRuns_running" on "syncRuns" ("businessId") where status = 'running'`,
   `create table "syncOutcomes" (
-    ${SCOPED}, "runId" text not null, position integer not null, "externalId" text not null, outcome text not null,
-    reason text, "bookingId" text, summary text not null, changes text not null,
+    ${SCOPED}, "runId" text not null, position integer not null, items text not null,
     primary key ("businessId", "runId", position), ${refers('runId', 'syncRuns', 'cascade')})`,
 
   `create table "bookingJoins" (

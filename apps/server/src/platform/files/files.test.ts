@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { rentalImportSchema } from '@fleet/domain';
+import { rentalImportSchema, type Page, type RentalOutcome } from '@fleet/domain';
 import { expect, test } from 'vitest';
 import { xlsxFile } from '../../tables/testing/files';
 import { between, during, inDays, usePlatform } from '../testing/agency';
@@ -219,4 +219,54 @@ test('a Getaround file and a later token do not double a rental, and the file th
   await agency.upload(file);
   await agency.sync();
   expect(await agency.bookings()).toMatchObject([{ ...between(3, 6), platform: 'getaround' }]);
+});
+
+test('a long run’s outcomes can be paged through, all or by kind', async () => {
+  const agency = await unconnected();
+  const rows = Array.from(
+    { length: 600 },
+    (_, n) => `${n},AA-1,${inDays(n)},${inDays(n + 1)},${n % 200 ? 10 : ''}`,
+  );
+  const { body: run } = await agency.upload(csv('Id,Plate,Start,End,Price', ...rows));
+  async function idsIn(filter: string) {
+    const ids: number[] = [];
+    for (let cursor: string | null = ''; cursor !== null;) {
+      const page: Page<RentalOutcome> = await agency.owner.get(
+        `/sync-runs/${run.id}/outcomes?limit=170${filter}${cursor}`,
+      );
+      ids.push(...page.items.map(({ externalId }) => Number(externalId)));
+      cursor = page.next && `&cursor=${page.next}`;
+    }
+    return ids;
+  }
+  const imported = [...rows.keys()].filter((n) => n % 200);
+  expect(await idsIn('')).toEqual([0, 200, 400, ...imported]);
+  expect(await idsIn('&outcome=imported')).toEqual(imported);
+  expect(await idsIn('&outcome=updated')).toEqual([]);
+});
+
+test('an id that a spreadsheet rewrote doubles nothing, and an unreadable odometer is reported', async () => {
+  const agency = await unconnected();
+  const headings = 'Id,Plate,Start,End,Price,Start mileage';
+  await agency.upload(csv(headings, `1001,AA-1,${MARCH},10,`));
+  const { body } = await agency.upload(
+    csv(headings, `1001.0,AA-1,${MARCH},10,about 500`, `1.23E+11,AA-2,${MARCH},10,`),
+  );
+  expect(body.outcomes).toMatchObject([
+    { outcome: 'skipped', reason: expect.stringContaining('spreadsheet') },
+    { outcome: 'unchanged', reason: expect.stringContaining('about 500') },
+  ]);
+});
+
+test('a rental that a file left nameless gets its driver from the API', async () => {
+  const agency = await newAgency();
+  const rental = getaround.addRental({
+    ...during(3, 5),
+    user_id: getaround.addUser({ last_name: 'Moreau' }).id,
+  });
+  await agency.upload(csv('Id,Plate,Start,End,Price', `${rental.id},AA-1,${inDays(3)},${inDays(5)},120`), {
+    source: 'getaround',
+  });
+  await agency.sync();
+  expect(await agency.bookings()).toMatchObject([{ clientName: 'Camille Moreau' }]);
 });

@@ -78,6 +78,8 @@ export async function readRentalFile(
     country,
     now: scope.now,
     headingOf,
+    cars: new Map(),
+    people: new Map(),
   };
   return {
     batch: { platform: source, via: 'file', ...(await rentalsIn(table, context)) },

@@ -9,7 +9,7 @@ import {
   type Period,
 } from '@fleet/domain';
 import type * as z from 'zod';
-import { CellProblem, nameInRow, type TableRow } from '../../tables';
+import { CellProblem, nameInRow, PERSON_FIELDS, type TableRow } from '../../tables';
 import {
   doubtAbout,
   UNKNOWN_MAKE,
@@ -29,6 +29,9 @@ export interface FileContext {
   country: string;
   now: number;
   headingOf: (key: RentalKey) => string | null;
+  /** The same cars and people come up row after row, so each is read once. */
+  cars: Map<string, PlatformCar>;
+  people: Map<string, PlatformPerson>;
 }
 
 const TURO_PLATE = /\([^()#]*#\s*([^()]+)\)$/;
@@ -48,6 +51,16 @@ function checked<Value>(row: Row, key: RentalKey, schema: z.ZodType<Value>, give
   const { data, error } = schema.safeParse(given);
   if (error) throw row.problem(key, `cannot be used. ${error.issues[0]?.message}`);
   return data;
+}
+
+/** Spreadsheets rewrite ids as numbers: `1001.0` is still 1001, but `1.2E+11` has lost its digits. */
+function idIn(row: Row, key: 'id' | 'vehicleId'): string | null {
+  const text = row.text(key);
+  if (text === null) return null;
+  const id = checked(row, key, NAME, text.normalize('NFKC'));
+  if (/^\d[.,]\d+e\+?\d+$/i.test(id))
+    throw row.problem(key, 'was shortened by a spreadsheet. Export the file again.');
+  return id.replace(/^(\d+)[.,]0+$/, '$1');
 }
 
 function timeIn(row: Row, key: 'startTime' | 'endTime'): string | undefined {
@@ -71,7 +84,7 @@ function periodIn(row: Row, context: FileContext): Period {
 }
 
 function carIn(row: Row, context: FileContext): PlatformCar {
-  const externalId = orNull(NAME, row.text('vehicleId'));
+  const externalId = idIn(row, 'vehicleId');
   const cell = row.text('plate');
   const plate = context.isTuro ? (TURO_PLATE.exec(cell?.slice(-60) ?? '')?.[1] ?? null) : cell;
   if (plate === null && externalId === null && cell !== null) throw row.problem('plate', 'holds no plate.');
@@ -106,18 +119,38 @@ function personIn(row: Row, { headingOf, country }: FileContext): PlatformPerson
   };
 }
 
-function readingIn(row: Row, key: 'startMileage' | 'endMileage'): number | null {
-  try {
-    return orNull(field.mileage, row.wholeNumber(key));
-  } catch (error) {
-    if (error instanceof CellProblem) return null;
-    throw error;
+function readingsIn(row: Row): Pick<PlatformRental, 'startMileage' | 'endMileage' | 'note'> {
+  const readings: ReturnType<typeof readingsIn> = { startMileage: null, endMileage: null };
+  for (const key of ['startMileage', 'endMileage'] as const) {
+    try {
+      const reading = row.wholeNumber(key);
+      if (reading !== null) readings[key] = checked(row, key, field.mileage, reading);
+    } catch (error) {
+      if (!(error instanceof CellProblem)) throw error;
+      readings.note = `${error.message} It is left out.`;
+    }
   }
+  return readings;
+}
+
+const CAR_KEYS = ['plate', 'vehicleId', 'vehicleName', 'make', 'model'] as const;
+const PERSON_KEYS = PERSON_FIELDS.map(({ key }) => key);
+
+function readOnce<Value>(
+  known: Map<string, Value>,
+  row: Row,
+  keys: readonly RentalKey[],
+  read: () => Value,
+): Value {
+  const cells = JSON.stringify(keys.map((key) => row.text(key)));
+  const value = known.get(cells) ?? read();
+  known.set(cells, value);
+  return value;
 }
 
 /** Throws `CellProblem` for a row that cannot be a booking. */
 export function rowToRental(row: Row, context: FileContext): PlatformRental {
-  const externalId = checked(row, 'id', NAME, required(row.text('id'), 'id', context));
+  const externalId = required(idIn(row, 'id'), 'id', context);
   const word = row.text('status');
   const status = word === null ? 'confirmed' : statusMeantBy(word.slice(0, 60));
   if (!status)
@@ -132,8 +165,8 @@ export function rowToRental(row: Row, context: FileContext): PlatformRental {
   const earnedAnyway = cancelled && context.isTuro && price !== 0;
   return {
     externalId,
-    car: carIn(row, context),
-    person: personIn(row, context),
+    car: readOnce(context.cars, row, CAR_KEYS, () => carIn(row, context)),
+    person: readOnce(context.people, row, PERSON_KEYS, () => personIn(row, context)),
     ...period,
     progress,
     cancelled,
@@ -142,7 +175,6 @@ export function rowToRental(row: Row, context: FileContext): PlatformRental {
     includesVat: context.includesVat,
     charges: earnedAnyway ? [{ type: CANCELLED_EARNINGS, cents: toCents(price) }] : [],
     payoutCents: null,
-    startMileage: readingIn(row, 'startMileage'),
-    endMileage: readingIn(row, 'endMileage'),
+    ...readingsIn(row),
   };
 }

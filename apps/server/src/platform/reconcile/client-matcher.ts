@@ -24,6 +24,11 @@ export const PERSON_DETAILS = [
   'birthDate',
 ] as const;
 
+interface Match {
+  client: KnownClient;
+  by: ClientMatch;
+}
+
 const isUnnamed = (person: PlatformPerson) => fullName(person) === fullName(UNNAMED_PERSON);
 
 /** Stands for a person known by a full name and nothing else; null for anyone else. */
@@ -37,6 +42,7 @@ export function nameHashOf(person: PlatformPerson): string | null {
 export class ClientMatcher {
   private readonly byId = new Map<string, KnownClient>();
   private readonly index = new PersonIndex<KnownClient>();
+  private readonly matched = new Map<PlatformPerson, Match>();
   private readonly created = new Set<KnownClient>();
   private readonly changed = new Set<KnownClient>();
   private readonly externalIds: ClientChanges['externalIds'] = [];
@@ -51,14 +57,23 @@ export class ClientMatcher {
     return externalId === null ? undefined : this.byId.get(this.byExternalId.get(externalId) ?? '');
   }
 
-  match({ person, erasedClientId = '' }: PlatformRental): { client: KnownClient; by: ClientMatch } {
+  match({ person, erasedClientId = '' }: PlatformRental): Match {
     const erased = this.byId.get(erasedClientId);
     if (erased) return { client: erased, by: 'externalId' };
+    const again = this.matched.get(person);
+    if (again) return again;
     const nameHash = nameHashOf(person);
-    const found = this.find(person, nameHash) ?? { client: this.create(person), by: 'created' };
+    const known = this.find(person, nameHash);
+    if (known) this.matched.set(person, known);
+    const found = known ?? { client: this.create(person), by: 'created' };
     if (nameHash) this.byNameHash.set(nameHash, found.client.id);
     this.complete(found.client, person);
     return found;
+  }
+
+  identifiesNobody(clientId: string): boolean {
+    const client = this.byId.get(clientId);
+    return client !== undefined && (isUnnamed(client) || !isFullName(client));
   }
 
   /** A rental first seen in a file already has its client, who may be the person that the API now names. */
@@ -78,10 +93,7 @@ export class ClientMatcher {
     return { created: [...this.created], changed: [...this.changed], externalIds: this.externalIds };
   }
 
-  private find(
-    person: PlatformPerson,
-    nameHash: string | null,
-  ): { client: KnownClient; by: ClientMatch } | null {
+  private find(person: PlatformPerson, nameHash: string | null): Match | null {
     const holder = this.holderOf(person.externalId);
     if (holder) return { client: holder, by: 'externalId' };
     const identified = this.index.match(person);

@@ -112,11 +112,15 @@ function sidesOf(rental: PlatformRental, link: Link, ours: BookingRow, { vehicle
   if (last.carKey !== link.last.carKey) {
     ({ id: now.vehicleId, by: matches.vehicleMatch } = vehicles.match(rental.car));
   }
-  if (link.last.personId === null) {
-    if (last.personId !== null) clients.recognise(ours.clientId, rental.person);
-  } else if (last.personId !== link.last.personId) {
+  if (last.personId === link.last.personId) return { was, now, matches };
+
+  // A rental first seen in a file keeps its client, unless that was only a stand-in for a missing name.
+  const fromFile = link.last.personId === null;
+  if (fromFile && !(ours.clientId === link.matchedClientId && clients.identifiesNobody(ours.clientId))) {
+    clients.recognise(ours.clientId, rental.person);
+  } else {
     const { client, by } = clients.match(rental);
-    was.clientId = clients.holderOf(link.last.personId)?.id ?? '';
+    if (!fromFile) was.clientId = clients.holderOf(link.last.personId)?.id ?? '';
     [now.clientId, matches.clientMatch] = [client.id, by];
   }
   return { was, now, matches };

@@ -117,3 +117,18 @@ test('similar items from old history are one decision', async () => {
   expect((await agency.bookings()).map(({ status }) => status)).toEqual(Array(4).fill('cancelled'));
   expect(getaround.count(/\d/)).toBe(0);
 });
+
+test('a new driver is taken, unless the client was changed here too', async () => {
+  const { agency, rental } = await withRental();
+  const changeDriver = async (last_name: string) => {
+    getaround.changeRental(rental.id, { user_id: getaround.addUser({ last_name }).id });
+    await agency.sync();
+  };
+  await changeDriver('Second');
+  expect(await agency.bookingOf(rental)).toMatchObject({ clientName: 'Camille Second' });
+  await agency.edit(rental, { clientId: (await agency.owner.addClient()).id });
+  await changeDriver('Third');
+  expect(await agency.reviews('disputed_field')).toMatchObject([
+    { dispute: { ours: 'Jean Dupont', theirs: 'Camille Third' } },
+  ]);
+});

@@ -1,11 +1,12 @@
 // A running row is the business's lease: there is one at most, and it is opened and closed under the write lock.
 import { randomUUID } from 'node:crypto';
 import { RENTAL_OUTCOMES, type SyncProgress, type SyncTrigger } from '@fleet/domain';
+import { letOthersRun } from '../../db/batches';
 import { toFlag } from '../../db/columns';
 import type { Write } from '../../db/scope';
 import type { Applied } from '../reconcile/apply';
 import type { RunRow } from '../tables';
-import { countsOf, INTERRUPTED, isAlive, runningRun, type RunCounts } from './queries';
+import { countsOf, INTERRUPTED, isAlive, OUTCOMES_PER_ROW, runningRun, type RunCounts } from './queries';
 
 export const LEASE_MS = 8000;
 const KEPT = { eventful: 200, quiet: 10 };
@@ -93,15 +94,11 @@ export async function completeRun(
   const outcomes = RENTAL_OUTCOMES.flatMap((kind) =>
     applied.outcomes.filter(({ outcome }) => outcome === kind),
   );
-  await tx.insert(
-    'syncOutcomes',
-    outcomes.map((outcome, position) => ({
-      ...outcome,
-      runId: id,
-      position,
-      changes: JSON.stringify(outcome.changes),
-    })),
-  );
+  for (let position = 0; position < outcomes.length; position += OUTCOMES_PER_ROW) {
+    const items = JSON.stringify(outcomes.slice(position, position + OUTCOMES_PER_ROW));
+    await tx.insert('syncOutcomes', [{ runId: id, position, items }]);
+    await letOthersRun();
+  }
   const counts = tally(applied);
   const before = await runBefore(tx, id);
   const problems = ({ skipped, unchanged }: RunCounts) => skipped - unchanged;

@@ -1,7 +1,7 @@
 import {
   OUTCOMES_IN_A_RUN,
+  RENTAL_OUTCOMES,
   toIso,
-  type FieldChange,
   type OutcomeQuery,
   type Page,
   type RentalOutcome,
@@ -10,7 +10,7 @@ import {
   type SyncRunQuery,
   type SyncRunSummary,
 } from '@fleet/domain';
-import { readPage } from '../../db/paging';
+import { badCursor, readCursor, readPage, writeCursor } from '../../db/paging';
 import type { Scope } from '../../db/scope';
 import type { RunRow } from '../tables';
 
@@ -59,21 +59,40 @@ export function listRuns(scope: Scope, query: SyncRunQuery): Promise<Page<SyncRu
   });
 }
 
+export const OUTCOMES_PER_ROW = 250;
+
+/** Outcomes are stored in the order of their kinds, so the counts say where each kind begins and ends. */
+function positionsOf(counts: RunCounts, only: OutcomeQuery['outcome']): [number, number] {
+  const sizes = RENTAL_OUTCOMES.map((kind) => counts[kind] - (kind === 'skipped' ? counts.unchanged : 0));
+  const before = (index: number) => sizes.slice(0, index).reduce((sum, size) => sum + size, 0);
+  if (!only) return [0, before(sizes.length)];
+  return [before(RENTAL_OUTCOMES.indexOf(only)), before(RENTAL_OUTCOMES.indexOf(only) + 1)];
+}
+
 export async function listOutcomes(
   scope: Scope,
   id: string,
   query: OutcomeQuery,
 ): Promise<Page<RentalOutcome>> {
-  await scope.get('syncRuns', id);
-  const all = scope.from('syncOutcomes').selectAll().where('runId', '=', id);
-  return readPage(scope, query, {
-    rows: query.outcome ? all.where('outcome', '=', query.outcome) : all,
-    order: { by: ['position'] },
-    present: ({ businessId, updatedAt, runId, position, changes, ...same }) => ({
-      ...same,
-      changes: JSON.parse(changes) as FieldChange[],
-    }),
-  });
+  const [first, end] = positionsOf(countsOf(await scope.get('syncRuns', id)), query.outcome);
+  const [from] = query.cursor ? readCursor(query.cursor, 1).after : [first];
+  if (typeof from !== 'number' || from < first || from > end) throw badCursor();
+  const until = Math.min(end, from + query.limit);
+  const rows = await scope
+    .from('syncOutcomes')
+    .select(['position', 'items'])
+    .where('runId', '=', id)
+    .where('position', '>', from - OUTCOMES_PER_ROW)
+    .where('position', '<', until)
+    .orderBy('position')
+    .execute();
+  const offset = rows[0]?.position ?? 0;
+  return {
+    items: rows
+      .flatMap(({ items }) => JSON.parse(items) as RentalOutcome[])
+      .slice(from - offset, until - offset),
+    next: until < end ? writeCursor({ asOf: 0, after: [until] }) : null,
+  };
 }
 
 export async function readRun(scope: Scope, id: string): Promise<SyncRun> {
