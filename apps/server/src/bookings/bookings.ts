@@ -57,7 +57,11 @@ function refuseInvoicedChange(before: BookingValues, after: BookingValues): void
 async function checkAndSave(tx: Write, before: BookingRow | null, given: BookingValues): Promise<void> {
   refuseProblems(bookingProblems({ ...given, ...periodOfRow(given) }));
   const after = { ...given };
-  if (after.vehicleId !== before?.vehicleId) await tx.get('vehicles', after.vehicleId);
+  if (after.vehicleId !== before?.vehicleId) {
+    const { plate, archived } = await tx.get('vehicles', after.vehicleId);
+    if (archived)
+      throw forbiddenByRule('vehicle_archived', `${plate} is archived. Restore it to book it.`, 'vehicleId');
+  }
   if (after.clientId !== before?.clientId) {
     const client = await resolveClient(tx, after.clientId);
     if (client.erased)

@@ -2,7 +2,9 @@ import {
   fromBasisPoints,
   fromCents,
   fullName,
+  isUnfinished,
   toIso,
+  UNFINISHED_STATUSES,
   type Booking,
   type BookingQuery,
   type Feed,
@@ -39,6 +41,9 @@ export const bookingsHolding = (scope: Scope, vehicleId: string, period: Period)
     .where(overlapping(scope, period))
     .where('status', '!=', 'cancelled')
     .execute();
+
+// Spelt out as in the partial index that holds these few bookings, or SQLite would not use it.
+const IS_UNFINISHED = sql<SqlBool>`bookings.status in (${sql.join(UNFINISHED_STATUSES.map((status) => sql.lit(status)))})`;
 
 interface ShownRow extends BookingRow {
   firstName: string | null;
@@ -124,6 +129,7 @@ export async function listBookings(scope: Scope, query: BookingQuery): Promise<F
       if (client) found = found.where('bookings.clientId', '=', client.id);
       if (vehicleId) found = found.where('vehicleId', '=', vehicleId);
       if (status) found = found.where('bookings.status', 'in', [...new Set(status)]);
+      if (status?.every(isUnfinished)) found = found.where(IS_UNFINISHED);
       if (source) found = found.where('platform', source === 'manual' ? 'is' : 'is not', null);
       if (inConflict !== undefined) found = found.where('conflictsWith', inConflict ? 'is not' : 'is', null);
       return found;

@@ -15,6 +15,8 @@ export function openSqlite(path: string): Sqlite.Database {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // In KiB. The system caches the file too, so more buys little.
+  connection.pragma('cache_size = -6000');
   // An erased client's details must not linger in free pages.
   connection.pragma('secure_delete = ON');
   return connection;

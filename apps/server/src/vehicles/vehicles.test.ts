@@ -51,3 +51,9 @@ test('a vehicle with bookings can only be archived', async () => {
     (await owner.get('/vehicles?archived=true')).items.length,
   ]).toEqual([0, 1]);
 });
+
+test('an archived vehicle takes no new booking', async () => {
+  const owner = await server.newOwner();
+  const { id } = await owner.addVehicle({ archived: true });
+  await expect(owner.addBooking({ vehicleId: id })).rejects.toThrow(/409.*vehicle_archived/);
+});

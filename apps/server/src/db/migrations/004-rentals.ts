@@ -27,6 +27,7 @@ export const createRentals = [
   ]),
   index('bookings', 'revenue', ['status', 'endAt', 'priceCents', 'vatCents']),
   `${index('bookings', 'conflict', ['startAt', 'id'])} where "conflictsWith" is not null`,
+  `${index('bookings', 'unfinished', ['startAt', 'id'])} where status in ('pending', 'confirmed', 'active')`,
 
   `create table inspections (
     ${RECORD}, "bookingId" text not null, "vehicleId" text not null, kind text not null, mileage integer not null,
