@@ -75,7 +75,7 @@ test('an empty cell opens the form with its vehicle and day; swipes and arrows c
 }) => {
   const parties = await addParties(owner);
   await owner.addBooking(parties);
-  await page.clock.setFixedTime(FIRST_OF_MARCH);
+  await page.clock.install({ time: FIRST_OF_MARCH });
   await open('calendar');
   await button(page, 'Next week').click();
   const row = (await button(page, 'Book AB-123-CD').boundingBox())!;
@@ -160,8 +160,10 @@ test('cancelling offers to void the invoice, and the booking is reinstated only 
   await expect(text(page, /^Booking conflict/)).toBeVisible();
   await owner.delete(`/bookings/${rival.id}`);
   await expect(async () => {
-    await page.reload();
-    await button(page, 'Reinstate').click();
-    await expect(button(page, 'Start')).toBeVisible({ timeout: 5000 });
+    // Refused until a poll has brought the deletion.
+    await button(page, 'Reinstate')
+      .click({ timeout: 1000 })
+      .catch(() => {});
+    await expect(button(page, 'Start')).toBeVisible({ timeout: 1000 });
   }).toPass();
 });

@@ -6,6 +6,7 @@ import { anInspection, inMarch } from './testing/bodies';
 import { Device, ONLINE, standInForFile, type Network } from './testing/device';
 
 const server = standInForFile();
+const RUNS = Number(process.env.SIMULATION_RUNS ?? 4);
 const KINDS = ['vehicles', 'clients', 'bookings'] as const;
 
 const ACTS = [
@@ -87,39 +88,43 @@ async function act(phone: Device, what: string, pick: number, accepted: Set<stri
 
 const byId = (rows: Iterable<{ id: string }>) => Object.fromEntries([...rows].map((row) => [row.id, row]));
 
-it('leaves three devices equal to the server after dropped, delayed and repeated requests', async () => {
-  const property = fc.asyncProperty(steps, fates, async (plan, script) => {
-    const owner = await Caller.newOwner(server().url);
-    for (let n = 0; n < 3; n++) await owner.addVehicle();
-    const phones = await Promise.all(
-      [owner, owner, await owner.addStaff()].map((person) => Device.of(person)),
-    );
-    const { network, deliverAll } = badNetwork(script);
-    for (const phone of phones) phone.network = network;
+it(
+  'leaves three devices equal to the server after dropped, delayed and repeated requests',
+  async () => {
+    const property = fc.asyncProperty(steps, fates, async (plan, script) => {
+      const owner = await Caller.newOwner(server().url);
+      for (let n = 0; n < 3; n++) await owner.addVehicle();
+      const phones = await Promise.all(
+        [owner, owner, await owner.addStaff()].map((person) => Device.of(person)),
+      );
+      const { network, deliverAll } = badNetwork(script);
+      for (const phone of phones) phone.network = network;
 
-    const acceptedClients = new Set<string>();
-    await Promise.all(
-      phones.map(async (phone, n) => {
-        for (const step of plan.filter(({ device }) => device === n)) {
-          await act(phone, step.act, step.pick, acceptedClients).catch((error) => {
-            if (!(error instanceof ApiError && error.isRefusal)) throw error;
-          });
-        }
-      }),
-    );
+      const acceptedClients = new Set<string>();
+      await Promise.all(
+        phones.map(async (phone, n) => {
+          for (const step of plan.filter(({ device }) => device === n)) {
+            await act(phone, step.act, step.pick, acceptedClients).catch((error) => {
+              if (!(error instanceof ApiError && error.isRefusal)) throw error;
+            });
+          }
+        }),
+      );
 
-    for (const phone of phones) phone.network = ONLINE;
-    for (const phone of phones) await phone.sync();
-    await deliverAll();
-    for (const phone of phones) await phone.sync();
+      for (const phone of phones) phone.network = ONLINE;
+      for (const phone of phones) await phone.sync();
+      await deliverAll();
+      for (const phone of phones) await phone.sync();
 
-    for (const kind of KINDS) {
-      const onServer = byId((await owner.get(`/${kind}?limit=5000`)).items);
-      for (const phone of phones) expect(byId(phone.tables[kind].values())).toEqual(onServer);
-      if (kind === 'clients') expect(new Set(Object.keys(onServer))).toEqual(acceptedClients);
-    }
-    expect(phones.map((phone) => phone.view.pending)).toEqual([0, 0, 0]);
-    await Promise.all(phones.map((phone) => phone.stop()));
-  });
-  await fc.assert(property, { numRuns: Number(process.env.SIMULATION_RUNS ?? 4), endOnFailure: true });
-}, 600_000);
+      for (const kind of KINDS) {
+        const onServer = byId((await owner.get(`/${kind}?limit=5000`)).items);
+        for (const phone of phones) expect(byId(phone.tables[kind].values())).toEqual(onServer);
+        if (kind === 'clients') expect(new Set(Object.keys(onServer))).toEqual(acceptedClients);
+      }
+      expect(phones.map((phone) => phone.view.pending)).toEqual([0, 0, 0]);
+      await Promise.all(phones.map((phone) => phone.stop()));
+    });
+    await fc.assert(property, { numRuns: RUNS, endOnFailure: true });
+  },
+  RUNS * 20_000,
+);

@@ -36,7 +36,7 @@ export function CalendarGrid({ span, vehicles, byVehicle, loading, onStep, onRef
   const now = useNow();
   const today = useToday();
   const refreshControl = usePullToRefresh(onRefresh);
-  const { gesture, slide } = useSwipe(onStep);
+  const { gesture, slide, unlessSwiping } = useSwipe(onStep);
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState(0);
   const width = measured || window.width;
@@ -51,11 +51,11 @@ export function CalendarGrid({ span, vehicles, byVehicle, loading, onStep, onRef
       slide,
       plateWidth,
       trackWidth: width - plateWidth,
-      openBooking: (id) => navigation.navigate('Booking', { id }),
-      openVehicle: (id) => navigation.navigate('Vehicle', { id }),
-      book: (vehicleId, day) => navigation.navigate('BookingForm', { vehicleId, day }),
+      openBooking: (id) => unlessSwiping(() => navigation.navigate('Booking', { id })),
+      openVehicle: (id) => unlessSwiping(() => navigation.navigate('Vehicle', { id })),
+      book: (vehicleId, day) => unlessSwiping(() => navigation.navigate('BookingForm', { vehicleId, day })),
     }),
-    [span, now, today, format, slide, plateWidth, width, navigation],
+    [span, now, today, format, slide, plateWidth, width, navigation, unlessSwiping],
   );
 
   const corner = loading ? (

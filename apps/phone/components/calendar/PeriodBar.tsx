@@ -24,7 +24,6 @@ export function PeriodBar({ span, zoom, showsToday, onStep, onToday, onZoom }: P
         <IconButton plain icon="chevron-back" label={`Previous ${zoom}`} onPress={() => onStep(-1)} />
         <Pressable
           role="button"
-          aria-label={`${span.title}, back to today`}
           disabled={showsToday}
           onPress={onToday}
           className="-mx-2 min-h-11 flex-1 items-center justify-center active:opacity-70"

@@ -22,7 +22,6 @@ function Tile({ label, count, tone, note, onPress }: TileProps) {
   return (
     <Pressable
       role="button"
-      aria-label={[`${label}: ${count}`, note].filter(Boolean).join(', ')}
       onPress={onPress}
       className="grow basis-0 rounded-field border border-line bg-card px-2.5 py-1.5 active:bg-raised"
     >

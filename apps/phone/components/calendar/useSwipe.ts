@@ -7,10 +7,27 @@ const FAST_ENOUGH = 500;
 /** The next period comes in from this far to the side. */
 const ENTRY = 80;
 
+function createSlider() {
+  const offset = new Animated.Value(0);
+  let isSwiping = false;
+  return {
+    slide: { transform: [{ translateX: offset }] },
+    /** In a browser, a swipe made with a mouse ends in a click on whatever is under it. */
+    unlessSwiping: (action: () => void) => (isSwiping ? undefined : action()),
+    moveTo(x: number) {
+      isSwiping = true;
+      offset.setValue(x);
+    },
+    settle() {
+      setTimeout(() => (isSwiping = false));
+      Animated.timing(offset, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }).start();
+    },
+  };
+}
+
 /** A sideways swipe that steps to the next or previous period, and the style that follows the finger. */
 export function useSwipe(onStep: (steps: 1 | -1) => void) {
-  const [offset] = useState(() => new Animated.Value(0));
-  const slide = useMemo(() => ({ transform: [{ translateX: offset }] }), [offset]);
+  const [{ slide, unlessSwiping, moveTo, settle }] = useState(createSlider);
   const gesture = useMemo(
     () =>
       Gesture.Pan()
@@ -18,20 +35,16 @@ export function useSwipe(onStep: (steps: 1 | -1) => void) {
         .runOnJS(true)
         .activeOffsetX([-16, 16])
         .failOffsetY([-14, 14])
-        .onUpdate(({ translationX }) => offset.setValue(translationX))
+        .onUpdate(({ translationX }) => moveTo(translationX))
         .onEnd(({ translationX, velocityX }, completed) => {
           if (completed && (Math.abs(translationX) > FAR_ENOUGH || Math.abs(velocityX) > FAST_ENOUGH)) {
             const steps = translationX < 0 ? 1 : -1;
             onStep(steps);
-            offset.setValue(steps * ENTRY);
+            moveTo(steps * ENTRY);
           }
-          Animated.timing(offset, {
-            toValue: 0,
-            duration: 160,
-            useNativeDriver: Platform.OS !== 'web',
-          }).start();
+          settle();
         }),
-    [offset, onStep],
+    [moveTo, settle, onStep],
   );
-  return { gesture, slide };
+  return { gesture, slide, unlessSwiping };
 }

@@ -7,6 +7,7 @@ export type Step = 'sent' | 'failed' | 'idle';
 export class Lane {
   private failures = 0;
   private backoff: ReturnType<typeof setTimeout> | undefined;
+  private hurried = false;
   private stopped = false;
 
   constructor(
@@ -16,6 +17,11 @@ export class Lane {
 
   /** Resolves when the lane is empty, or is waiting after a failure. */
   readonly run = oneAtATime(async () => {
+    if (this.hurried) {
+      clearTimeout(this.backoff);
+      this.backoff = undefined;
+      this.hurried = false;
+    }
     while (!this.stopped && !this.backoff) {
       const step = await this.step();
       this.failures = step === 'failed' ? this.failures + 1 : 0;
@@ -28,8 +34,7 @@ export class Lane {
 
   /** Cuts short the wait after a failure. */
   runNow(): Promise<void> {
-    clearTimeout(this.backoff);
-    this.backoff = undefined;
+    this.hurried = true;
     return this.run();
   }
 

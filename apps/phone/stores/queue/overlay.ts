@@ -78,7 +78,7 @@ function patchedBooking(draft: TablesDraft, booking: Booking, patch: BookingPatc
 }
 
 /** Moves the booking on, and its vehicle with it. */
-export function followInspection(draft: TablesDraft, inspection: NewInspection, at: string): void {
+function followInspection(draft: TablesDraft, inspection: Omit<NewInspection, 'damages'>, at: string): void {
   const booking = draft.get('bookings', inspection.bookingId);
   const status = booking && statusAfterInspection(booking.status, inspection.kind);
   if (!booking || !status) return;
@@ -150,9 +150,23 @@ function update(draft: TablesDraft, write: Extract<Dated, { action: 'update' }>,
   }
 }
 
+/** An inspection's reply holds nothing else, and the network may go before the feeds bring its booking. */
+function followSavedInspections(draft: TablesDraft): void {
+  const { inspections, bookings } = draft.tables;
+  const ahead = [...inspections.values()].filter(
+    ({ bookingId, updatedAt }) => updatedAt > (bookings.get(bookingId)?.updatedAt ?? updatedAt),
+  );
+  for (const inspection of ahead.sort((a, b) => Number(a.kind === 'return') - Number(b.kind === 'return'))) {
+    const status = draft.get('bookings', inspection.bookingId)?.status;
+    const movesOn = status && statusAfterInspection(status, inspection.kind) !== status;
+    if (movesOn) followInspection(draft, inspection, inspection.at);
+  }
+}
+
 /** The records as they will be once the server has taken these writes. */
 export function overlay(tables: Tables, writes: readonly Dated[], author: Author): Tables {
   const draft = new TablesDraft(tables);
+  followSavedInspections(draft);
   for (const write of writes) {
     // A record that is already here was created by this very write, whose reply was lost.
     if (write.action === 'create' && !draft.get(write.kind, write.recordId)) create(draft, write, author);

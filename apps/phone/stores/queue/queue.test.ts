@@ -147,6 +147,20 @@ describe('online', () => {
     expect(phone.writes).toMatchObject([{ body: twin, refusal: { fields: { plate: expect.any(String) } } }]);
   });
 
+  it('does not keep a form waiting once what it needs has been refused', async () => {
+    const { owner, vehicle, phone } = await agency();
+    const { clientId } = await owner.addBooking({ vehicleId: vehicle.id });
+    server().faults = { refuseWith: 503 };
+    const { id } = await phone.saving.create('bookings', {
+      vehicleId: vehicle.id,
+      clientId,
+      ...inMarch(11, 13),
+    });
+    server().faults = {};
+    await phone.saving.update('bookings', phone.tables.bookings.get(id)!, { status: 'confirmed' });
+    expect(phone.view.notSaved).toBe(2);
+  });
+
   it('takes a record that is already gone as deleted', async () => {
     const { owner, vehicle, phone } = await agency();
     await owner.delete(`/vehicles/${vehicle.id}`);

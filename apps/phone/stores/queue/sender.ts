@@ -98,7 +98,12 @@ export class Sender {
     const { queue } = this.options;
     const { code, message, fields } = error;
     const waiter = this.waiters.get(write.id);
-    if (!waiter || waiter.keepIfRefused) return queue.refuse(write, { code, message, fields });
+    if (!waiter || waiter.keepIfRefused) {
+      await queue.refuse(write, { code, message, fields });
+      // A write that is now held will get no answer of its own.
+      for (const [id, other] of this.waiters) if (queue.find(id)?.heldBy) other.tell('queued');
+      return;
+    }
     // The form still holds what was typed. It is told at once, before it can tire of waiting and close.
     const removed = queue.remove([...queue.photosOf(write), write]);
     waiter.tell(error);

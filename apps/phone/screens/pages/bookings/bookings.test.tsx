@@ -38,7 +38,7 @@ test('the calendar names status, source and conflict, lists what is overdue, and
   expect(await screen.findByText('Go to today')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Jean Dupont/ })).toBeNull();
 
-  await press('Due back: 1, 1 late');
+  await press(/1 late/);
   expect(await screen.findByText('AB-123-CD · Renault Clio')).toBeOnTheScreen();
 });
 
