@@ -1,10 +1,12 @@
 import {
   clientListing,
+  countListings,
   DUPLICATE_REASONS,
   personKeys,
   toIso,
   type Client,
   type ClientListing,
+  type ListCounts,
   type Suspect,
 } from '@fleet/domain';
 import { LRUCache } from 'lru-cache';
@@ -42,6 +44,12 @@ export class Directory extends ListingIndex<Entry> {
   private catchingUp: Promise<void> | null = null;
   /** Grows whenever anything changes that duplicates depend on. */
   identities = 0;
+  private counted: { today: string; counts: ListCounts } | null = null;
+
+  counts(today: string): ListCounts {
+    if (this.counted?.today !== today) this.counted = { today, counts: countListings(this.entries(), today) };
+    return this.counted.counts;
+  }
 
   async catchUp(scope: Scope): Promise<void> {
     while (this.asOf < scope.business.clock) {
@@ -57,6 +65,7 @@ export class Directory extends ListingIndex<Entry> {
       const { items, deleted = [], next } = await clientChanges(scope, { updatedSince, limit: PAGE, cursor });
       const entries = items.map((client) => entryOf(client, scope.business.timeZone));
       if (deleted.length > 0 || entries.some((entry) => this.isNewIdentity(entry))) this.identities += 1;
+      if (deleted.length + entries.length > 0) this.counted = null;
       this.update(entries, deleted);
       cursor = next ?? undefined;
     } while (cursor);

@@ -30,7 +30,7 @@ class Suspicions {
     if (await this.readDistinct(scope)) this.pairs = this.withoutDistinct(this.pairs);
     if (this.identities !== directory.identities) {
       this.identities = directory.identities;
-      const pairs = suspectedPairs(directory.entries())
+      const pairs = suspectedPairs(directory.entriesByName())
         .filter(({ people: [a, b] }) => !a.archived || !b.archived)
         .map(({ people: [a, b], reasons }): OpenPair => {
           return { ids: a.createdAt <= b.createdAt ? [a.id, b.id] : [b.id, a.id], reasons };

@@ -8,6 +8,15 @@ const COLUMNS_BY_LENGTH = [64, 512, 1024];
 const COLUMNS = COLUMNS_BY_LENGTH.reduce((sum, columns) => sum + columns);
 const SLOTS_IN_A_BLOCK = 32;
 
+export const keepSlots = (set: SlotSet, keep: (slot: number) => boolean): SlotSet =>
+  set.map((slots, block) => {
+    let kept = slots;
+    for (let bit = 0; slots !== 0 && bit < SLOTS_IN_A_BLOCK; bit++) {
+      if (!keep(block * SLOTS_IN_A_BLOCK + bit)) kept &= ~(1 << bit);
+    }
+    return kept;
+  });
+
 function forEachColumn(text: string, visit: (column: number) => void): void {
   for (let start = 0; start < text.length; start++) {
     let [hash, first, at] = [0, 0, start];

@@ -1,11 +1,4 @@
-import {
-  countListings,
-  dayAt,
-  toIso,
-  type ClientCounts,
-  type ClientList,
-  type ClientQuery,
-} from '@fleet/domain';
+import { dayAt, toIso, type ClientCounts, type ClientList, type ClientQuery } from '@fleet/domain';
 import { badCursor, readCursor, writeCursor } from '../db/paging';
 import type { Scope } from '../db/scope';
 import { directoryOf } from './directory';
@@ -55,6 +48,6 @@ export async function listClients(scope: Scope, query: ClientQuery): Promise<Cli
 }
 
 export async function clientCounts(scope: Scope): Promise<ClientCounts> {
-  const counts = countListings((await directoryOf(scope)).entries(), todayOf(scope));
+  const counts = (await directoryOf(scope)).counts(todayOf(scope));
   return { ...counts, duplicates: await countDuplicates(scope) };
 }

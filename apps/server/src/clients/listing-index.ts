@@ -8,7 +8,7 @@ import {
   type ListingPlace,
   type SearchClue,
 } from '@fleet/domain';
-import { GramIndex, hasSlot, type SlotSet } from './gram-index';
+import { GramIndex, hasSlot, keepSlots, type SlotSet } from './gram-index';
 
 export interface Place {
   rank: number;
@@ -25,6 +25,7 @@ export class ListingIndex<Entry extends ClientListing> {
   private readonly slotById = new Map<string, number>();
   /** A removed client's stays here until the index is built again; no order leads to it. */
   private readonly bySlot: Entry[] = [];
+  private readonly nameLengths: number[] = [];
   private readonly orders = new Map<ClientSort, number[]>();
   private readonly grams = { name: new GramIndex(), all: new GramIndex() };
 
@@ -37,8 +38,12 @@ export class ListingIndex<Entry extends ClientListing> {
     return slot === undefined ? undefined : this.at(slot);
   }
 
-  /** By name. */
+  /** In the order in which they lie in memory, which is several times quicker to go through than any other. */
   entries(): Entry[] {
+    return [...this.slotById.values()].map((slot) => this.at(slot));
+  }
+
+  entriesByName(): Entry[] {
     return this.order('name').map((slot) => this.at(slot));
   }
 
@@ -48,6 +53,7 @@ export class ListingIndex<Entry extends ClientListing> {
       const known = this.get(entry.id);
       const slot = this.remove(entry.id) ?? this.bySlot.length;
       this.bySlot[slot] = entry;
+      this.nameLengths[slot] = entry.name.length;
       this.slotById.set(entry.id, slot);
       for (const text of ['name', 'all'] as const) {
         if (known?.[text] !== entry[text]) this.grams[text].add(slot, entry[text]);
@@ -70,10 +76,7 @@ export class ListingIndex<Entry extends ClientListing> {
     const matches: Place[] = [];
     let total = 0;
 
-    // With no text, every match has the first rank.
-    for (const [rank, clues] of cluesByRank(q)
-      .slice(0, q ? undefined : 1)
-      .entries()) {
+    for (const [rank, clues] of cluesByRank(q).entries()) {
       const candidates = this.candidates(clues);
       if (!candidates.some(Boolean)) continue;
       const from = !after || rank > after.rank ? 0 : rank === after.rank ? resumeAt : order.length;
@@ -90,7 +93,12 @@ export class ListingIndex<Entry extends ClientListing> {
 
   private candidates(clues: SearchClue[]): SlotSet {
     return clues
-      .map(({ text, needles }) => this.grams[text].candidates(needles))
+      .map(({ text, needles, nameLength }) => {
+        const set = this.grams[text].candidates(needles);
+        return nameLength === undefined
+          ? set
+          : keepSlots(set, (slot) => this.nameLengths[slot] === nameLength);
+      })
       .reduce((either, set) => either.map((slots, at) => slots | (set[at] ?? 0)));
   }
 

@@ -92,15 +92,18 @@ export function clientRanker(query: string): (text: SearchText) => number {
 export interface SearchClue {
   text: keyof SearchText;
   needles: string[];
+  /** The exact length of the client's `name`. */
+  nameLength?: number;
 }
 
 /** For an index: a client of a rank holds every needle of at least one of that rank's clues. */
 export function cluesByRank(query: string): SearchClue[][] {
-  const { words, wordStarts, wholeWords, rejoined, wholeIdentifier } = needlesOf(query);
+  const { words, wordStarts, wholeWords, wholeNameLength, rejoined, wholeIdentifier } = needlesOf(query);
+  if (words.length === 0) return [[{ text: 'all', needles: [] }]];
   const anywhere = (needle: string | null): SearchClue[] =>
     needle ? [{ text: 'all', needles: [needle] }] : [];
   return [
-    [{ text: 'name', needles: wholeWords }, ...anywhere(wholeIdentifier)],
+    [{ text: 'name', needles: wholeWords, nameLength: wholeNameLength }, ...anywhere(wholeIdentifier)],
     [{ text: 'name', needles: wholeWords }],
     [{ text: 'name', needles: wordStarts }],
     [{ text: 'all', needles: wordStarts }, ...anywhere(rejoined)],
