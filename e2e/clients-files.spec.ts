@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { expectAccessible } from './support/accessibility';
+import { chooseFile, csvOf } from './support/choose-file';
 import { card, chip, search } from './support/clients';
 import { answer, button, field, fill, text } from './support/controls';
 import { expect, test } from './support/fixtures';
@@ -8,14 +9,6 @@ import { expect, test } from './support/fixtures';
 const FRENCH_EXCEL = fileURLToPath(
   new URL('../apps/server/src/clients/testing/clients-excel-fr.csv', import.meta.url),
 );
-
-const csv = (content) => ({ name: 'clients.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
-
-async function choose(page, file) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, /^(Choose a|Change) file$/).click();
-  await (await chooser).setFiles(file);
-}
 
 async function saved(page, press) {
   const [download] = await Promise.all([page.waitForEvent('download'), press()]);
@@ -30,14 +23,14 @@ test('in and out: a French Excel file is previewed, imported, and adds nothing a
   await open('clients');
   await button(page, 'Import from a file').click();
   await expectAccessible(page);
-  await choose(page, FRENCH_EXCEL);
+  await chooseFile(page, FRENCH_EXCEL);
   await expect(text(page, 'François D’Aubigné')).toBeVisible();
   await expectAccessible(page);
   expect((await owner.get('/clients')).total).toBe(0);
   await button(page, 'Import 3 clients').click();
   await expect(text(page, /^3 clients added/)).toBeVisible();
 
-  await choose(page, FRENCH_EXCEL);
+  await chooseFile(page, FRENCH_EXCEL);
   await expect(text(page, 'Nothing to import')).toBeVisible();
   await expect(field(page, 'Matched: 3')).toBeVisible();
   await button(page, 'Done').click();
@@ -52,10 +45,10 @@ test('in and out: the import asks about unknown headings and dates, and says why
   owner,
 }) => {
   await open('client-import');
-  await choose(page, csv(''));
+  await chooseFile(page, csvOf([]));
   await expect(page.getByRole('alert')).toContainText('This file cannot be imported');
 
-  await choose(page, csv('Kolumna A;Kolumna B;Kolumna C\nŁukasz;Żółć;03/04/2031\n;;05/06/2031'));
+  await chooseFile(page, csvOf(['Kolumna A;Kolumna B;Kolumna C', 'Łukasz;Żółć;03/04/2031', ';;05/06/2031']));
   await field(page, 'First name').selectOption({ label: 'Kolumna A' });
   await field(page, 'Last name').selectOption({ label: 'Kolumna B' });
   await field(page, 'Licence expiry').selectOption({ label: 'Kolumna C' });

@@ -107,7 +107,7 @@ test('find: chips narrow the list, and it sorts three ways', async ({ page, open
   await expect.poll(topCard).toContain('Renter');
 });
 
-test('find: a long list is paged, and found offline without ever being scrolled', async ({
+test('find: a long list is paged, keeps its place, and is found offline without ever being scrolled', async ({
   page,
   open,
   openDevice,
@@ -120,6 +120,9 @@ test('find: a long list is paged, and found offline without ever being scrolled'
   await expect(text(page, '120 clients')).toBeVisible();
   await scrollTo(page, card(page, 'Paul Number1119'));
   expect(await card(page, 'Paul ').count()).toBeLessThan(40);
+  await card(page, 'Paul Number1119').click();
+  await button(page, 'Back').click();
+  await expect(card(page, 'Paul Number1119')).toBeInViewport();
 
   const device = await openDevice('vehicles');
   await device.waitForFunction(() => JSON.stringify(localStorage).includes('Number1119'));

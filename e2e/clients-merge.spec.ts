@@ -63,8 +63,6 @@ test('one record per person: a merge keeps the chosen fields and all history, an
   await button(page, 'Undo').click();
   await answer(page, 'Undo merge');
   await expect(text(page, 'Merge undone')).toBeVisible();
-  await button(page, 'Back').click();
-  await button(page, 'Back').click();
   await open('clients');
   await expect(card(page, 'Jean Dupont old@')).toContainText('€252.00');
   await expect(card(page, 'Jean Dupont new@')).toContainText('€60.00');

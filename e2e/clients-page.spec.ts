@@ -81,7 +81,7 @@ test('the client’s page: years, filters, invoices, insights and the rows behin
   } as const;
   for (const [label, [value, rows, count]] of Object.entries(behind)) {
     await button(page, new RegExp(`^${label}: ${value}`)).click();
-    await expect(page.getByRole('heading', { name: label })).toBeVisible();
+    await expect(page.getByRole('heading', { name: label, exact: true })).toBeVisible();
     await expect(rows, label).toHaveCount(count);
     if (label === 'Days' || label === 'Owed') await expectAccessible(page);
     await button(page, 'Back').click();
@@ -236,7 +236,8 @@ test('archive and privacy: only the owner erases, after the last rental, and the
   await expect(button(staff, /^Erase/)).toBeHidden();
 
   await open('clients');
-  await field(page, 'Search clients').fill('vas');
+  await field(page, 'Search clients').fill('vasseur');
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('q=vasseur'));
   await card(page, 'Jean Vasseur').click();
   await more(page, 'Erase personal details');
   await answer(page, 'Erase for good');

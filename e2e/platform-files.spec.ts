@@ -1,15 +1,10 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
+import { chooseFile, csvOf } from './support/choose-file';
 import { button, field, text } from './support/controls';
 import { bookingsOf, expect, test } from './support/platform';
 
-async function choose(page: Page, rows: string[]) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, /^(Choose a|Change) file$/).click();
-  await (
-    await chooser
-  ).setFiles({ name: 'rentals.csv', mimeType: 'text/csv', buffer: Buffer.from(rows.join('\n')) });
-}
+const choose = (page: Page, rows: string[]) => chooseFile(page, csvOf(rows, 'rentals.csv'));
 
 const radio = (page: Page, name: string) => page.getByRole('radio', { name });
 

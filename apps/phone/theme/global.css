@@ -13,3 +13,12 @@ html {
 select {
   appearance: none;
 }
+
+/*
+ * The navigator takes a covered page out of the layout. Its list would then measure every row as
+ * empty, load them all and lose its place, so the page keeps its size, as it does on a phone.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

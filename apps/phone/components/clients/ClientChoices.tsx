@@ -40,6 +40,7 @@ export function ClientChoices({ query, onQuery, onPick, exceptId }: Props) {
         />
       </View>
       <List
+        topKey={query}
         items={exceptId ? search.items.filter(({ id }) => id !== exceptId) : search.items}
         keyOf={(client) => client.id}
         renderItem={(client) => (

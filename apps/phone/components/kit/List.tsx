@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '@/theme/layout';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
@@ -23,6 +23,8 @@ interface Props<Item> {
   onRefresh?: () => unknown;
   onEndReached?: () => void;
   loadingMore?: boolean;
+  /** The list goes back to its top when this changes: the text of a search field outside it, say. */
+  topKey?: string;
 }
 
 const CLEAR_OF_ADD_BUTTON = 96;
@@ -35,6 +37,10 @@ const Gap = () => <View className="h-3" />;
 export function List<Item>(props: Props<Item>) {
   const { items, keyOf, renderItem, kindOf, empty, header, footer, loading, error, onRefresh } = props;
   const refreshControl = usePullToRefresh(onRefresh);
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    if (props.topKey !== undefined) list.current?.scrollToTop();
+  }, [props.topKey]);
 
   const whenEmpty = () => {
     if (loading) return <LoadingState />;
@@ -43,6 +49,7 @@ export function List<Item>(props: Props<Item>) {
 
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={keyOf}
       getItemType={kindOf}

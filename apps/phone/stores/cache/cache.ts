@@ -96,7 +96,9 @@ export class Cache {
   private forgetAnswersAbout(id: string): void {
     for (const [address, answer] of this.state.answers) {
       const isOnlyIds = typeof answer === 'object' && answer !== null && 'ids' in answer;
-      if (!isOnlyIds && `${address}${JSON.stringify(answer)}`.includes(id)) this.forget(address);
+      // What was typed to find someone is as personal as their record.
+      const isHarmless = isOnlyIds && !/[?&]q=/.test(address);
+      if (!isHarmless && `${address}${JSON.stringify(answer)}`.includes(id)) this.forget(address);
     }
   }
 

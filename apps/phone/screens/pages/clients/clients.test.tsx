@@ -1,5 +1,5 @@
 import { clientTotals } from '@fleet/domain';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { aBooking, aClient, aVehicle } from '@/testing/records';
 import { renderApp } from '@/testing/render';
@@ -29,7 +29,10 @@ const jean = aClient({
 const records = { vehicles: [clio], clients: [helene, jean], bookings };
 
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
+}
 const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 test('offline, the list searches and filters the clients on the device', async () => {

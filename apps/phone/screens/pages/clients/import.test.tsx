@@ -1,12 +1,15 @@
 import { TABLE_LIMITS } from '@fleet/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { refusal } from '@/testing/fake-fleet';
 import { renderApp } from '@/testing/render';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
+}
 
 async function chooseFile(size) {
   getDocumentAsync.mockResolvedValue({ assets: [{ name: 'clients.csv', uri: 'file:///clients.csv', size }] });
