@@ -9,7 +9,7 @@ interface Props {
 }
 
 export function Avatar({ name, tone = 'primary', large = false }: Props) {
-  const [initial = '?'] = name.trim();
+  const [initial = '?'] = name.match(/\p{L}/u) ?? [];
   const shape = large ? 'h-16 w-16 rounded-card' : 'h-11 w-11 rounded-field';
   return (
     <View aria-hidden className={`items-center justify-center border ${shape} ${tones[tone].tint}`}>

@@ -73,7 +73,9 @@ export function accountRoutes(api: Api): void {
     response: accountSchema,
     run: async ({ body, request }) => {
       const caller = guard.callerOf(request);
-      const { role, businessId } = await acceptInvitation(writer, caller, body.inviteCode, now());
+      const { role, businessId } = await writer
+        .transaction()
+        .execute((transaction) => acceptInvitation(transaction, caller, body.inviteCode, now()));
       return { ...accountOf(caller), role, businessId };
     },
   });

@@ -40,6 +40,8 @@ test('a backup taken while the server writes restores whole: rows, photos, PDFs 
   const rowsIn = ({ settings }) => withDatabase(settings, (db) => allRows(db, owner.businessId));
   expect(await rowsIn(restored)).toEqual(await rowsIn(live));
   owner.url = busy.url = (await restored.start()).url;
+  expect((await owner.send('GET', '/auth/me')).status).toBe(401);
+  for (const user of [owner, busy]) await user.signIn();
   expect([await owner.get(photoPath), await owner.get(pdfPath)]).toEqual(files);
   expect((await owner.post('/platform/sync')).status).toBe('done');
   const invoiced = (await busy.get('/bookings?limit=5000')).items.flatMap(({ invoice }) => invoice?.id ?? []);

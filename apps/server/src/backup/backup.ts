@@ -81,7 +81,10 @@ export async function restore(
   try {
     await copyFile(join(folder, SQLITE_FILE), draft);
     await chmod(draft, 0o600);
-    await (await openSqliteDatabase(draft, Date.now)).close();
+    const database = await openSqliteDatabase(draft, Date.now);
+    // Signing in again makes each device drop what it cached after the backup, and revives no session that had ended.
+    await database.writer.deleteFrom('sessions').execute();
+    await database.close();
     await copyNewFiles(folder, DATA_DIR);
     await (DATABASE_URL ? copyToPostgres(draft, DATABASE_URL) : rename(draft, join(DATA_DIR, SQLITE_FILE)));
     await filesOnDisk(DATA_DIR).write(KEY_FILE, key);

@@ -11,7 +11,7 @@ import {
   type PageQuery,
 } from '@fleet/domain';
 import { endSessionsOf } from '../accounts/sessions';
-import type { Connection } from '../db/database';
+import { lockBusiness, type Connection } from '../db/database';
 import { readPage } from '../db/paging';
 import type { Scope, Write } from '../db/scope';
 import { forbiddenByRule, invalid } from '../errors';
@@ -87,22 +87,28 @@ export async function mailInvitation(
 }
 
 export async function acceptInvitation(
-  db: Connection,
+  transaction: Connection,
   user: { uid: string; email: string },
   code: string,
   now: number,
 ) {
-  const open = db.selectFrom('members').select('id').where('inviteHash', '=', hashCode(code));
-  const current = await findMembership(db, user.uid);
+  const inviteHash = hashCode(code);
+  const invited = await transaction
+    .selectFrom('members')
+    .select('businessId')
+    .where('inviteHash', '=', inviteHash)
+    .executeTakeFirst();
+  const current = await findMembership(transaction, user.uid);
   // A member who follows their used link again is simply signed in.
-  if (current && !(await open.executeTakeFirst())) return current;
+  if (current && !invited) return current;
   if (current)
     throw forbiddenByRule('already_member', 'This account already belongs to a business.', 'inviteCode');
 
-  const joined = await db
-    .updateTable('members')
-    .set({ uid: user.uid, status: 'active', ...NO_INVITATION, updatedAt: now })
-    .where('inviteHash', '=', hashCode(code))
+  const tx = invited && (await lockBusiness(transaction, invited.businessId, now));
+  const joined = await tx
+    ?.update('members')
+    .set({ uid: user.uid, status: 'active', ...NO_INVITATION })
+    .where('inviteHash', '=', inviteHash)
     .where('email', '=', user.email)
     .where('updatedAt', '>', now - INVITATION_DAYS * DAY_MS)
     .returning(['businessId', 'role'])

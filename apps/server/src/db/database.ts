@@ -1,4 +1,4 @@
-import { sql, type Kysely, type RawBuilder } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import { notFound } from '../errors';
 import { migrate, type Engine } from './migrate';
 import { kyselyOnPostgres } from './postgres';
@@ -7,6 +7,23 @@ import { Scope, Write, type Actor } from './scope';
 import { copySqlite, fixQueryPlans, IN_MEMORY, kyselyOnSqlite, openSqlite } from './sqlite';
 
 export type Connection = Kysely<Tables>;
+
+/** Advancing the business's clock locks it against every other writer, and gives the `updatedAt` of all that changes. */
+export async function lockBusiness(
+  transaction: Connection,
+  businessId: string,
+  now: number,
+  { actor = null, isUnseen = false }: { actor?: Actor | null; isUnseen?: boolean } = {},
+): Promise<Write> {
+  const business = await transaction
+    .updateTable('businesses')
+    .set({ clock: isUnseen ? sql`clock` : sql`case when clock < ${now} then ${now} else clock + 1 end` })
+    .where('id', '=', businessId)
+    .returningAll()
+    .executeTakeFirst();
+  if (!business) throw notFound('business');
+  return new Write(transaction, business, now, actor);
+}
 
 export class Database {
   constructor(
@@ -27,50 +44,22 @@ export class Database {
     return new Scope(this.reader, business, this.now(), null);
   }
 
-  /**
-   * The one write transaction. Advancing the business's clock locks it against every other writer,
-   * and gives the `updatedAt` of all that changes. Never wait on the network inside it.
-   */
+  /** The one write transaction. Never wait on the network inside it. */
   write<Result>(
     businessId: string,
     work: (tx: Write) => Promise<Result>,
     actor: Actor | null = null,
   ): Promise<Result> {
-    return this.locked(
-      businessId,
-      (now) => sql`case when clock < ${now} then ${now} else clock + 1 end`,
-      work,
-      actor,
-    );
+    return this.writer
+      .transaction()
+      .execute(async (open) => work(await lockBusiness(open, businessId, this.now(), { actor })));
   }
 
   /** The same lock with the clock left alone, for bookkeeping that no device follows. */
   writeUnseen<Result>(businessId: string, work: (tx: Write) => Promise<Result>): Promise<Result> {
-    return this.locked(businessId, () => sql`clock`, work, null);
-  }
-
-  private locked<Result>(
-    businessId: string,
-    nextClock: (now: number) => RawBuilder<number>,
-    work: (tx: Write) => Promise<Result>,
-    actor: Actor | null,
-  ): Promise<Result> {
-    return this.writer.transaction().execute(async (transaction) => {
-      const now = this.now();
-      const business = await transaction
-        .updateTable('businesses')
-        .set({ clock: nextClock(now) })
-        .where('id', '=', businessId)
-        .returningAll()
-        .executeTakeFirst();
-      if (!business) throw notFound('business');
-      return work(new Write(transaction, business, now, actor));
-    });
-  }
-
-  /** After an erasure: SQLite's log keeps the earlier versions of rows until it is emptied. */
-  async emptyLog(): Promise<void> {
-    if (this.engine === 'sqlite') await sql`pragma wal_checkpoint(truncate)`.execute(this.writer);
+    return this.writer
+      .transaction()
+      .execute(async (open) => work(await lockBusiness(open, businessId, this.now(), { isUnseen: true })));
   }
 
   async close(): Promise<void> {

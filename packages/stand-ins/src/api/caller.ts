@@ -102,6 +102,10 @@ export class Caller {
   patch = <Body>(path: string, body: unknown) => this.succeed<Body>('PATCH', path, body);
   delete = (path: string, body?: unknown) => this.succeed<unknown>('DELETE', path, body);
 
+  async signIn(): Promise<void> {
+    this.token = (await this.post<Session>('/auth/login', { email: this.email, password: PASSWORD })).token;
+  }
+
   async addStaff(email = `${randomUUID()}@example.test`): Promise<Caller> {
     const { inviteCode } = await this.post<Invitation>('/members', { email });
     return Caller.signUp(this.url, { email, inviteCode });
