@@ -270,3 +270,12 @@ test('a rental that a file left nameless gets its driver from the API', async ()
   await agency.sync();
   expect(await agency.bookings()).toMatchObject([{ clientName: 'Camille Moreau' }]);
 });
+
+test('a file with too many rentals is refused whole', async () => {
+  const agency = await unconnected();
+  const refused = await agency.upload(`Id,Plate,Start,End,Price${'\n1,A,,,1'.repeat(50_001)}`);
+  expect(refused).toMatchObject({
+    status: 413,
+    body: { error: { message: expect.stringContaining('50,000') } },
+  });
+});

@@ -8,12 +8,16 @@ import {
 } from '@fleet/domain';
 import { inBatches } from '../../db/batches';
 import type { Scope } from '../../db/scope';
+import { tooLarge } from '../../errors';
 import { CellProblem, readTable, type Table } from '../../tables';
 import { needsMapping } from '../../tables/refusals';
 import { loadConnection } from '../connection-queries';
 import type { PlatformRental, RentalBatch, UnreadableRental } from '../rental';
 import { RENTAL_FIELDS, vatBasisOf, type RentalKey } from './columns';
 import { rowToRental, type FileContext } from './row-to-rental';
+
+/** A file is applied in one transaction, during which the business's other writes wait. */
+const MOST_RENTALS = 50_000;
 
 export interface RentalFile {
   batch: RentalBatch;
@@ -61,6 +65,10 @@ export async function readRentalFile(
 ): Promise<RentalFile> {
   const { currency, timeZone, country } = scope.business;
   const table = await readTable(bytes, RENTAL_FIELDS, { ...options, currency });
+  if (table.rows.length > MOST_RENTALS)
+    throw tooLarge(
+      `The file has more than ${MOST_RENTALS.toLocaleString('en')} rentals. Split it into smaller files.`,
+    );
   const { layout, headingOf } = table;
   const platesAreInLabels = fold(headingOf('plate') ?? '') === 'vehicle';
   const isTuro =

@@ -58,7 +58,7 @@ async function unfinishedRentals(scope: Scope): Promise<string[]> {
 /** Queues the lists around today, every unfinished rental, and any history that has not been listed yet. */
 export async function queueSearch(tx: Write, connection: Connection): Promise<void> {
   const { now } = tx;
-  const since = Math.min(now, connection.listedAt ?? now);
+  const since = Math.min(now, connection.listedAt ?? connection.connectedAt);
   const freshFrom = windowStart(since - LOOK_BACK_MS.rentals);
   const invoicesFrom = windowStart(since - LOOK_BACK_MS.invoices);
   const wantedFrom = historyStart(tx, connection);
@@ -73,6 +73,8 @@ export async function queueSearch(tx: Write, connection: Connection): Promise<vo
     .returning(['id', 'endAt'])
     .execute();
 
+  // Records that were set aside get another try.
+  await tx.update('getaroundTasks').set({ notBefore: 0 }).where('notBefore', '>', 0).execute();
   await queueTasks(tx, [
     ...listTasks('rentalList', freshFrom, now + AHEAD_MS, STAGE.freshList),
     ...listTasks('invoiceList', invoicesFrom, now + DAY_MS, STAGE.freshList),

@@ -46,7 +46,7 @@ export async function fetchQueued(
       }
       if (error.tokenRefused || client.throttled) throw error;
       if (!(await database.writeUnseen(business.id, (tx) => noteFailure(tx, task)))) throw error;
-      const reason = `Getaround keeps failing on ${task.address}. It will be tried again in an hour.`;
+      const reason = `Getaround keeps failing on ${task.address}. The next sync will try it again.`;
       fetched.setAside.push({ externalId: task.rentalId ?? `${task.kind} ${task.subject}`, reason });
     }
   }

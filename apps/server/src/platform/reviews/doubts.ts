@@ -1,5 +1,5 @@
 // Rentals whose fate the platform does not tell. Each question lapses once the booking has moved on.
-import { canCancel, isUnfinished, isUpcoming, type BookingStatus } from '@fleet/domain';
+import { canCancel, isEarning, isUnfinished, isUpcoming, type BookingStatus } from '@fleet/domain';
 import type { Dispute, Question } from '../links';
 import type { Asked, Body } from './asked';
 
@@ -9,15 +9,15 @@ type Asker = (asked: Asked) => Body | false | Promise<Body | false>;
 
 export const DOUBTS: Record<Exclude<Question, Dispute>, Asker> = {
   cancelled_but_driven: ({ link, booking, source, rental, answer }) =>
-    booking.status === 'cancelled' && {
+    !isEarning(booking.status) && {
       kind: 'cancelled_but_driven',
       choices: [
         answer(['took_place', 'It took place', 'primary'], becomes(link.last.progress)),
-        answer(['keep', 'Leave it cancelled', 'neutral']),
+        answer(['keep', `Leave it ${booking.status}`, 'neutral']),
       ],
       words: () => ({
         title: 'A cancelled rental was driven',
-        explanation: `${rental} It is cancelled here, but ${source} says that the car was taken.`,
+        explanation: `${rental} It is ${booking.status} here, but ${source} says that the car was taken.`,
       }),
     },
   missing_rental: ({ booking, source, rental, answer }) =>

@@ -111,6 +111,8 @@ test('one record that always fails is set aside after a few runs', async () => {
   getaround.inject({ path: /9001\.json/, reply: { status: 403 } });
   for (let run = 0; run < 3; run++) expect(await agency.sync()).toMatchObject({ status: 'failed' });
   expect(await agency.sync()).toMatchObject({ status: 'done', imported: 1, skipped: 1, continues: false });
+  getaround.heal();
+  expect(await agency.sync()).toMatchObject({ imported: 1 });
 });
 
 test('a next page on another origin is not followed', async () => {
