@@ -6,7 +6,7 @@ import { bookingsHolding, periodOfRow, readBookings } from './queries';
 import type { BookingValues } from './tables';
 
 /** Conflicts grow with the square of this number, and only a wrong file comes near it. */
-export const MOST_BOOKINGS_AT_ONCE = 50;
+export const MOST_BOOKINGS_AT_ONCE = 200;
 
 const span = (a: Period, b: Period): Period => ({
   start: Math.min(a.start, b.start),

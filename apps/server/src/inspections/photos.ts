@@ -3,6 +3,7 @@ import { PHOTO_LIMITS } from '@fleet/domain';
 import type { Scope, Write } from '../db/scope';
 import { forbiddenByRule, invalid, notFound, tooLarge } from '../errors';
 import { businessFolder, type FileStore } from '../storage/files';
+import { takingTurns } from '../turns';
 import { damagesOf } from './queries';
 import type { InspectionRow } from './tables';
 
@@ -27,7 +28,7 @@ async function loadSharp() {
   return sharp;
 }
 let loading: ReturnType<typeof loadSharp> | undefined;
-let latestConversion: Promise<unknown> = Promise.resolve();
+const inTurn = takingTurns();
 
 async function toUprightJpeg(upload: Buffer): Promise<Buffer> {
   const sharp = await (loading ??= loadSharp());
@@ -51,11 +52,10 @@ async function toUprightJpeg(upload: Buffer): Promise<Buffer> {
 
 /** Upright, at most 1600 px, with no metadata. One is converted at a time, which bounds memory. */
 export async function preparePhoto(upload: Buffer): Promise<PreparedPhoto> {
-  const conversion = latestConversion.then(() => toUprightJpeg(upload));
-  latestConversion = conversion.catch(() => undefined);
+  const jpeg = await inTurn(() => toUprightJpeg(upload));
   return {
     name: `${createHash('sha256').update(upload).digest('hex').slice(0, 32)}.jpg`,
-    jpeg: await conversion,
+    jpeg,
   };
 }
 

@@ -15,6 +15,7 @@ import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Write } from '../db/scope';
 import type { Api } from '../http/api';
+import { inTurnIfLarge } from '../tables';
 import { editConnection, readConnection } from './connection';
 import { importRentals, previewRentals } from './files/import';
 import { readRentalFile } from './files/read-file';
@@ -135,15 +136,16 @@ export function syncRoutes(api: Api): void {
     access: 'owner',
     upload: { fields: rentalImportOptionsSchema, mostBytes: TABLE_LIMITS.bytes },
     response: rentalImportSchema,
-    run: async ({ request, upload: { file, fields } }) => {
-      const scope = api.guard.scopeOf(request);
-      const { batch, reading } = await readRentalFile(scope, file, fields);
-      const importOnce = (tx: Write) =>
-        api.repeatable(request).once(tx.unscoped, () => importRentals(tx, batch));
-      const run = fields.dryRun
-        ? await previewRentals(api.services.database, scope.business.id, batch)
-        : await readRun(scope, await runner.whenIdle(scope.business.id, importOnce));
-      return { ...run, ...reading, dryRun: fields.dryRun ?? false };
-    },
+    run: ({ request, upload: { file, fields } }) =>
+      inTurnIfLarge(file, async () => {
+        const scope = api.guard.scopeOf(request);
+        const { batch, reading } = await readRentalFile(scope, file, fields);
+        const importOnce = (tx: Write) =>
+          api.repeatable(request).once(tx.unscoped, () => importRentals(tx, batch));
+        const run = fields.dryRun
+          ? await previewRentals(api.services.database, scope.business.id, batch)
+          : await readRun(scope, await runner.whenIdle(scope.business.id, importOnce));
+        return { ...run, ...reading, dryRun: fields.dryRun ?? false };
+      }),
   });
 }
