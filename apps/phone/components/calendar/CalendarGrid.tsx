@@ -1,7 +1,7 @@
 import type { Booking, Vehicle } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Text } from '@/components/kit/Text';
@@ -30,7 +30,7 @@ const CLEAR_OF_ADD_BUTTON = { paddingBottom: 88 };
 const START_AT_TOP = { disabled: true };
 
 /** A row for each vehicle. The period always fits the width, so only the rows scroll. */
-export function CalendarGrid({ span, vehicles, byVehicle, loading, onStep, onRefresh }: Props) {
+const Grid = memo(function Grid({ span, vehicles, byVehicle, loading, onStep, onRefresh }: Props) {
   const navigation = useNavigation();
   const format = useFormat();
   const now = useNow();
@@ -91,4 +91,10 @@ export function CalendarGrid({ span, vehicles, byVehicle, loading, onStep, onRef
       </View>
     </GestureDetector>
   );
+});
+
+/** A new period is drawn after the title has changed, so that a tap is answered at once. */
+export function CalendarGrid({ span, vehicles, byVehicle, loading, onStep, onRefresh }: Props) {
+  const changing = useMemo(() => ({ span, onStep, onRefresh }), [span, onStep, onRefresh]);
+  return <Grid {...useDeferredValue(changing)} vehicles={vehicles} byVehicle={byVehicle} loading={loading} />;
 }

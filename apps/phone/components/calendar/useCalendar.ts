@@ -19,7 +19,9 @@ export function useCalendar(firstZoom: Zoom) {
   const day = chosenDay ?? today;
   const span = useMemo(() => spanAround(day, zoom, timeZone), [day, zoom, timeZone]);
 
-  const shown = [useBookingsOf(monthOf(span.first)), useBookingsOf(monthOf(span.last))];
+  const firstMonth = useBookingsOf(monthOf(span.first));
+  const lastMonth = useBookingsOf(monthOf(span.last));
+  const shown = [firstMonth, lastMonth];
   useActiveBookings();
   const thisMonth = useBookingsOf(monthOf(today));
   // So that bookings taken offline can be checked against the weeks ahead.
@@ -35,6 +37,12 @@ export function useCalendar(firstZoom: Zoom) {
     [today, zoom, timeZone],
   );
 
+  const [refreshFirst, refreshLast] = [firstMonth.refresh, lastMonth.refresh];
+  const refresh = useCallback(
+    () => Promise.all([sync(), refreshFirst(), refreshLast()]),
+    [sync, refreshFirst, refreshLast],
+  );
+
   return {
     span,
     zoom,
@@ -46,6 +54,6 @@ export function useCalendar(firstZoom: Zoom) {
     loading: shown.some((month) => month.loading),
     /** The period could not be loaded, and never has been on this device. */
     incomplete: shown.some((month) => month.error && !month.known),
-    refresh: () => Promise.all([sync(), ...shown.map((month) => month.refresh())]),
+    refresh,
   };
 }
