@@ -1,4 +1,4 @@
-import { CLIENT_DEFAULTS, clientTotals, VEHICLE_DEFAULTS, withVat } from '@fleet/domain';
+import { CLIENT_DEFAULTS, NO_CLIENT_HISTORY, VEHICLE_DEFAULTS, withVat } from '@fleet/domain';
 import type { Booking, Business, Client, Vehicle } from '@fleet/domain';
 
 let made = 0;
@@ -43,14 +43,7 @@ export const aClient = (fields: Partial<Client> = {}): Client => ({
   ...stamp(),
   firstName: 'Jean',
   lastName: 'Dupont',
-  totals: clientTotals([], []),
-  bookingCount: 0,
-  rentingNow: false,
-  lastRentalAt: null,
-  plateKeys: [],
-  fromPlatform: false,
-  doNotRent: null,
-  erased: false,
+  ...NO_CLIENT_HISTORY,
   createdAt: LONG_AGO,
   ...fields,
 });

@@ -1,8 +1,8 @@
 import {
   BOOKING_DEFAULTS,
   CLIENT_DEFAULTS,
-  clientTotals,
   fullName,
+  NO_CLIENT_HISTORY,
   normalisePhone,
   statusAfterInspection,
   toIso,
@@ -30,17 +30,6 @@ type Dated = Change & { at: string };
 /** Before any reading of the server's clock, so the real record always replaces it. */
 const NEVER_SAVED = toIso(0);
 const inUtc = (instant: string) => toIso(Date.parse(instant));
-
-const NO_HISTORY = {
-  totals: clientTotals([], []),
-  bookingCount: 0,
-  rentingNow: false,
-  lastRentalAt: null,
-  plateKeys: [],
-  fromPlatform: false,
-  doNotRent: null,
-  erased: false,
-};
 
 const JUST_TYPED = {
   status: 'pending',
@@ -111,7 +100,13 @@ function create(draft: TablesDraft, write: Extract<Dated, { action: 'create' }>,
     case 'vehicles':
       return draft.set('vehicles', { ...VEHICLE_DEFAULTS, ...write.body, ...stamp });
     case 'clients': {
-      const blank = { ...CLIENT_DEFAULTS, ...write.body, ...NO_HISTORY, ...stamp, createdAt: write.at };
+      const blank = {
+        ...CLIENT_DEFAULTS,
+        ...write.body,
+        ...NO_CLIENT_HISTORY,
+        ...stamp,
+        createdAt: write.at,
+      };
       return draft.set('clients', patchedClient(blank, write.body, write.at, author));
     }
     case 'bookings': {

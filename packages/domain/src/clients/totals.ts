@@ -26,3 +26,15 @@ export function clientTotals(
     owed: sumIncVat(invoices.filter((invoice) => invoice.status === 'issued')),
   };
 }
+
+/** What the server works out for a client who has only just been added. */
+export const NO_CLIENT_HISTORY = {
+  totals: clientTotals([], []),
+  bookingCount: 0,
+  rentingNow: false,
+  lastRentalAt: null,
+  plateKeys: [],
+  fromPlatform: false,
+  doNotRent: null,
+  erased: false,
+};

@@ -1,5 +1,5 @@
 import { CLIENT_DEFAULTS, type Client } from '../schemas';
-import { clientTotals } from '../totals';
+import { NO_CLIENT_HISTORY } from '../totals';
 
 let made = 0;
 
@@ -11,14 +11,7 @@ export function aClient(name: string, values: Partial<Client> = {}): Client {
     businessId: 'business',
     firstName,
     lastName: lastName.join(' '),
-    totals: clientTotals([], []),
-    bookingCount: 0,
-    rentingNow: false,
-    lastRentalAt: null,
-    plateKeys: [],
-    fromPlatform: false,
-    doNotRent: null,
-    erased: false,
+    ...NO_CLIENT_HISTORY,
     createdAt: '2025-01-01T00:00:00.000Z',
     updatedAt: '2025-01-01T00:00:00.000Z',
     ...values,
