@@ -158,12 +158,15 @@ test('cancelling offers to void the invoice, and the booking is reinstated only 
   const rival = await owner.addBooking(parties);
   await button(page, 'Reinstate').click();
   await expect(text(page, /^Booking conflict/)).toBeVisible();
+  await answer(page, 'OK');
+
+  const deletion = page.waitForResponse(async (reply) =>
+    (await reply.text()).includes(`"deleted":["${rival.id}"]`),
+  );
   await owner.delete(`/bookings/${rival.id}`);
-  await expect(async () => {
-    // Refused until a poll has brought the deletion.
-    await button(page, 'Reinstate')
-      .click({ timeout: 1000 })
-      .catch(() => {});
-    await expect(button(page, 'Start')).toBeVisible({ timeout: 1000 });
-  }).toPass();
+  await deletion;
+  // The next question shows that the answer has been taken in.
+  await page.waitForRequest(/updatedSince=/);
+  await button(page, 'Reinstate').click();
+  await expect(button(page, 'Start')).toBeVisible();
 });
