@@ -31,7 +31,7 @@ function Picture({ photo: { path, uri }, fit }: { photo: ShownPhoto; fit: ImageC
   return (
     <Image
       source={source}
-      alt=""
+      accessibilityLabel="Photo of the damage"
       contentFit={fit}
       style={StyleSheet.absoluteFill}
       onError={() => setFailed(true)}

@@ -1,6 +1,6 @@
 import type { Booking } from '@fleet/domain';
-import { useCached } from '@/hooks/useCached';
 import { useFormat } from '@/hooks/useFormat';
+import { usePagedList } from '@/hooks/usePagedList';
 import { stillOut } from '../bookings/availability';
 import { ClientWarnings } from '../clients/ClientWarnings';
 import { Notice } from '../kit/Notice';
@@ -8,7 +8,8 @@ import { Notice } from '../kit/Notice';
 /** What to know before handing over the keys. */
 export function StartWarnings({ booking }: { booking: Booking }) {
   const { instant } = useFormat();
-  const holder = stillOut(useCached('bookings').values(), booking.vehicleId, booking.id);
+  const active = usePagedList('bookings', { vehicleId: booking.vehicleId, status: 'active' });
+  const holder = stillOut(active.items, booking.vehicleId, booking.id);
   return (
     <>
       <ClientWarnings clientId={booking.clientId} end={booking.end} />

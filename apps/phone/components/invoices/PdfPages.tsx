@@ -58,5 +58,10 @@ export default function PdfPages({ name, base64, onDrawn, onFailed }: Props) {
     return () => void (isCurrent = false);
   }, [base64]);
 
-  return <div ref={holder} data-pdf={name} style={{ width: '100%' }} />;
+  return (
+    <>
+      <style>{'body { margin: 0 }'}</style>
+      <div ref={holder} data-pdf={name} style={{ width: '100%' }} />
+    </>
+  );
 }
