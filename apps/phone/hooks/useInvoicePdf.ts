@@ -17,25 +17,32 @@ export function useInvoicePdf({ pdfPath, number, status }: Invoice) {
   const [outcome, setOutcome] = useState<{ name: string; file?: DownloadedFile; error?: ApiError }>();
   const [tries, setTries] = useState(0);
   const { file, error } = outcome?.name === name ? outcome : { file: undefined, error: undefined };
+  const [wasOnline, setWasOnline] = useState(online);
+
+  function retry() {
+    setOutcome(undefined);
+    setTries((count) => count + 1);
+  }
+
+  if (online !== wasOnline) {
+    setWasOnline(online);
+    if (online && error?.unreachable) retry();
+  }
 
   useEffect(() => {
-    if (file) return;
     let isCurrent = true;
     download(pdfPath, { name, what: WHAT }).then(
       (fetched) => isCurrent && setOutcome({ name, file: fetched }),
       (thrown) => isCurrent && setOutcome({ name, error: asApiError(thrown) }),
     );
     return () => void (isCurrent = false);
-  }, [download, pdfPath, name, file, online, tries]);
+  }, [download, pdfPath, name, tries]);
 
   const held = async () => file ?? download(pdfPath, { name, what: WHAT });
   return {
     file,
     error,
-    retry() {
-      setOutcome(undefined);
-      setTries((count) => count + 1);
-    },
+    retry,
     share: async () => shareFile(await held()),
     print: async () => printFile(await held()),
   };

@@ -30,7 +30,7 @@ const openAt = (booking, rest = '', answers = {}) =>
 
 async function press(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 const picked = (...uris) => ({ canceled: false, assets: uris.map((uri) => ({ uri })) });
 const queued = (fleet) => fleet.store.getState().workspace.queue.writes;

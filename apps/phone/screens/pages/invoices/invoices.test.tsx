@@ -35,7 +35,7 @@ const records = { invoices: [anInvoice('AZ-2025-0001', 'void'), issued] };
 
 async function press(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 const numbers = () => screen.queryAllByText(/^AZ-/).map((text) => text.props.children);
 
