@@ -29,10 +29,13 @@ export function useClientSearch({ q: typed = '', filter, sort }: ClientSearch) {
 
   const waiting = q !== asked || list.stale;
   const items = waiting ? matches : list.items;
-  const { total } = list.extra;
+  const hasMore = !waiting && list.hasMore;
+  const total = hasMore && typeof list.extra.total === 'number' ? list.extra.total : undefined;
   return {
     items,
-    total: !waiting && list.hasMore && typeof total === 'number' ? total : items.length,
+    total: total ?? items.length,
+    /** The server does not count a search with very many matches. */
+    hasUncounted: hasMore && total === undefined,
     loading: items.length === 0 && !list.error && (waiting || list.loading),
     /** The server cannot be asked, so only the clients on the device were searched. */
     deviceOnly: Boolean(list.error?.unreachable),

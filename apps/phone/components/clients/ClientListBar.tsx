@@ -7,10 +7,11 @@ import { Badge } from '../kit/Badge';
 import { Button } from '../kit/Button';
 import { IconButton } from '../kit/IconButton';
 import { useDialogs } from '../kit/useDialogs';
-import { counted } from './wording';
+import { counted, formatCount } from './wording';
 
 interface Props {
   total: number;
+  hasUncounted: boolean;
   search: ClientSearch & { sort: ClientSort };
   onSort: (sort: ClientSort) => void;
 }
@@ -22,7 +23,7 @@ const SORT_LABELS: Record<ClientSort, string> = {
 };
 
 /** How many clients the list holds, their order, and the ways in and out. */
-export function ClientListBar({ total, search, onSort }: Props) {
+export function ClientListBar({ total, hasUncounted, search, onSort }: Props) {
   const navigation = useNavigation();
   const { choose, attempt } = useDialogs();
   const { share } = useOnline();
@@ -42,7 +43,7 @@ export function ClientListBar({ total, search, onSort }: Props) {
       title: 'Client list',
       choices: [
         { value: 'import', label: 'Import from a file' },
-        { value: 'export', label: `Export ${counted(total, 'client')} as CSV` },
+        { value: 'export', label: 'Export this list as CSV' },
         { value: 'duplicates', label: 'Possible duplicates' },
       ],
     });
@@ -57,7 +58,10 @@ export function ClientListBar({ total, search, onSort }: Props) {
   return (
     <View className="-my-1 flex-row items-center">
       <View role="status" className="flex-1">
-        <Badge tone="primary" label={counted(total, 'client')} />
+        <Badge
+          tone="primary"
+          label={hasUncounted ? `${formatCount(total)}+ clients` : counted(total, 'client')}
+        />
       </View>
       <Button variant="link" icon="swap-vertical" label={SORT_LABELS[search.sort]} onPress={chooseSort} />
       <IconButton icon="ellipsis-horizontal" label="Import, export and duplicates" onPress={chooseTask} />

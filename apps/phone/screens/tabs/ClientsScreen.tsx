@@ -68,7 +68,12 @@ export function ClientsScreen() {
                 onChange={setQuery}
               />
               <ClientChips {...filters} />
-              <ClientListBar total={search.total} search={{ q, filter, sort }} onSort={setSort} />
+              <ClientListBar
+                total={search.total}
+                hasUncounted={search.hasUncounted}
+                search={{ q, filter, sort }}
+                onSort={setSort}
+              />
               {!isNarrowed && <DuplicatesLink count={counts.duplicates} />}
             </>
           )

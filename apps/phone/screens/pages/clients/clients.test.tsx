@@ -49,6 +49,12 @@ test('offline, the list searches and filters the clients on the device', async (
   expect(screen.queryByText('Hélène Lefèvre')).toBeNull();
 });
 
+test('a list that the server leaves uncounted does not pass its first page off as the total', async () => {
+  const answers = { 'GET /clients': { items: [helene, jean], next: 'more' } };
+  await renderApp('clients', { records, answers });
+  await expectText('2+ clients');
+});
+
 test('offline, the page sums the history that the device holds, and a tile opens its rows', async () => {
   await renderApp(`clients/${helene.id}`, { records });
   expect(await screen.findByLabelText('2024 · 1 rental · €120.00')).toBeOnTheScreen();
