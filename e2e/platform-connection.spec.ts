@@ -125,8 +125,8 @@ test('the log tells what changed, and the booking what the platform paid', async
   await expect(text(page, 'Nothing new')).toBeHidden();
   await expectAccessible(page);
   await button(page, /1 updated/).click();
-  await expect(text(page, /^Was €(100\.00|83\.33)/)).toBeVisible();
-  await expect(text(page, /^Now €(132|110)\.00/)).toBeVisible();
+  await expect(text(page, 'Was €83.33')).toBeVisible();
+  await expect(text(page, 'Now €110.00')).toBeVisible();
   await expectAccessible(page);
 
   await button(page, new RegExp(`Rental ${id}`)).click();

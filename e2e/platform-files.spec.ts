@@ -18,13 +18,13 @@ test('a file is mapped, questioned and previewed before anything is saved', asyn
   ]);
   await field(page, 'Plate').selectOption({ label: 'Tag' });
   await button(page, 'Preview').click();
-  await button(page, /April/).click();
+  await button(page, 'Day first (3 Apr)').click();
 
   await expect(text(page, /“soon” is not a date/)).toBeVisible();
   await expect(radio(page, 'Include VAT')).toBeChecked();
-  await expect(radio(page, 'Getaround')).toBeChecked();
+  await expect(radio(page, 'Another')).toBeChecked();
   await expectAccessible(page);
-  for (const choice of ['Exclude VAT', 'Another']) {
+  for (const choice of ['Exclude VAT', 'Getaround']) {
     await radio(page, choice).click();
     await expect(radio(page, choice)).toBeChecked();
   }
@@ -33,7 +33,7 @@ test('a file is mapped, questioned and previewed before anything is saved', asyn
   await button(page, 'Import 1 rental').click();
   await expect(button(page, /Rental A-1/)).toBeVisible();
   expect(await bookingsOf(owner)).toMatchObject([
-    { externalId: 'A-1', platform: 'other', priceExVat: 120, start: '2025-04-03T07:00:00.000Z' },
+    { externalId: 'A-1', platform: 'getaround', priceExVat: 120, start: '2025-04-03T07:00:00.000Z' },
   ]);
 });
 

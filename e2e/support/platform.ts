@@ -34,7 +34,6 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern
   getaround: async ({}, use) => {
     const getaround = await startGetaround({ empty: true });
     await use(getaround);

@@ -73,10 +73,10 @@ function Details({ booking, details }: { booking: Booking; details: PlatformDeta
     <>
       <DetailRow label="Reference" value={details.externalId} />
       {theirDates !== format.period(booking) && (
-        <DetailRow label="Dates there" value={theirDates} tone="warning" />
+        <DetailRow label="Their dates" value={theirDates} tone="warning" />
       )}
       <DetailRow
-        label={`Amount there, ${details.amountIncludesVat ? 'incl.' : 'excl.'} VAT`}
+        label={`Amount ${details.amountIncludesVat ? 'incl.' : 'excl.'} VAT`}
         value={format.money(details.amount)}
       />
       <Charges details={details} />

@@ -9,7 +9,7 @@ export function resultOf(run: SyncRunSummary): string {
   if (run.status !== 'done') return run.status === 'failed' ? 'Failed' : 'Under way';
   const counts = { imported: run.imported, updated: run.updated, skipped: problemsOf(run) };
   const parts = Object.entries(counts).filter(([, count]) => count > 0);
-  return parts.map(([what, count]) => `${formatCount(count)} ${what}`).join(' · ') || 'Nothing new';
+  return parts.map(([what, count]) => `${formatCount(count)}\u00a0${what}`).join(' · ') || 'Nothing new';
 }
 
 export function timeLeft({ secondsLeft }: SyncProgress): string {

@@ -1,9 +1,11 @@
-import type { Booking, BookingConflict, Vehicle } from '@fleet/domain';
+import { isOverdue, type Booking, type BookingConflict, type Vehicle } from '@fleet/domain';
 import { SettingsGroup } from '@/components/kit/SettingsGroup';
 import { SettingsRow } from '@/components/kit/SettingsRow';
 import { useDialogs } from '@/components/kit/useDialogs';
 import { useShowMore } from '@/components/kit/useShowMore';
 import { vehicleName } from '@/components/vehicles/wording';
+import { useNow } from '@/hooks/useNow';
+import { useReminderSources } from '@/hooks/useReminders';
 import { useWrites } from '@/hooks/useWrites';
 
 interface Props {
@@ -16,7 +18,12 @@ const SHOWN_AT_FIRST = 3;
 export function FreeVehicles({ booking, vehicles }: Props) {
   const { attempt, confirm } = useDialogs();
   const { update } = useWrites();
-  const { shown, moreButton } = useShowMore(vehicles, SHOWN_AT_FIRST);
+  const now = useNow();
+  const rentalsOut = useReminderSources().sources.bookings;
+  // Free on paper, but nobody knows when it will be back.
+  const isLate = ({ id }: Vehicle) => rentalsOut.some((out) => out.vehicleId === id && isOverdue(out, now));
+  const inOrder = [...vehicles].sort((one, other) => Number(isLate(one)) - Number(isLate(other)));
+  const { shown, moreButton } = useShowMore(inOrder, SHOWN_AT_FIRST);
 
   async function moveTo(vehicle: Vehicle) {
     const elsewhere = booking.source === 'platform' ? ' The platform is not told.' : '';
@@ -41,9 +48,13 @@ export function FreeVehicles({ booking, vehicles }: Props) {
         <SettingsRow
           key={vehicle.id}
           icon="car-sport-outline"
-          tone={vehicle.sameCategory ? 'success' : 'primary'}
+          tone={isLate(vehicle) ? 'warning' : 'primary'}
           title={vehicleName(vehicle)}
-          caption={[vehicle.plate, vehicle.sameCategory ? 'Same category' : vehicle.category]
+          caption={[
+            vehicle.plate,
+            vehicle.sameCategory ? 'Same category' : vehicle.category,
+            isLate(vehicle) && 'Overdue, not back yet',
+          ]
             .filter(Boolean)
             .join(' · ')}
           onPress={() => moveTo(vehicle)}

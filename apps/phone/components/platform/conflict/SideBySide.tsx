@@ -1,16 +1,22 @@
 import type { Booking } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { SourceBadge, StatusBadge } from '@/components/bookings/badges';
 import { Text } from '@/components/kit/Text';
 import { useFormat } from '@/hooks/useFormat';
 
+const ROOM_FOR_ONE_LINE = 360;
+
 function Side({ booking }: { booking: Booking }) {
   const { navigate } = useNavigation();
   const format = useFormat();
+  const { width } = useWindowDimensions();
+  // On a narrow phone every time takes its own line, so that the two sides stay level.
+  const dayAndTime = (instant: string) =>
+    format.instant(instant).replace(', ', width < ROOM_FOR_ONE_LINE ? '\n' : ', ');
   const facts = {
-    From: format.instant(booking.start),
-    To: format.instant(booking.end),
+    From: dayAndTime(booking.start),
+    Until: dayAndTime(booking.end),
     Total: format.money(booking.totalIncVat),
     ...(booking.invoice && { Invoice: booking.invoice.number }),
   };

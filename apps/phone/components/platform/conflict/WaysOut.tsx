@@ -1,5 +1,7 @@
 import { canCancel, isUpcoming, platformName, type Booking, type BookingConflict } from '@fleet/domain';
+import { View } from 'react-native';
 import { useBookingActions } from '@/components/bookings/useBookingActions';
+import { Button } from '@/components/kit/Button';
 import { Notice } from '@/components/kit/Notice';
 import { SettingsGroup } from '@/components/kit/SettingsGroup';
 import { SettingsRow } from '@/components/kit/SettingsRow';
@@ -57,8 +59,11 @@ export function WaysOut({ pair, advice, joining, onJoin }: Props) {
           icon="link"
           title="This looks like one rental"
           message="It was probably recorded twice. Joining the two keeps your notes and counts it once."
-          action={{ label: 'Same rental', busy: joining, onPress: onJoin }}
-        />
+        >
+          <View className="mt-2">
+            <Button compact label="Same rental" busy={joining} onPress={onJoin} />
+          </View>
+        </Notice>
       )}
       {movable.map((booking) => {
         const side = sides.find((candidate) => candidate.booking.id === booking.id);

@@ -57,7 +57,7 @@ export function ConnectionSettings({ connection, change, onRepriced }: Props) {
         <SettingsRow
           icon="sync-outline"
           title="Auto-sync"
-          caption={autoSync ? 'Also while the app is closed' : 'Off: rentals arrive only with Sync now'}
+          caption={autoSync ? 'Also while the app is closed' : 'Only when you sync'}
           trailing={<Toggle label="Auto-sync" value={autoSync} onChange={(on) => flip({ autoSync: on })} />}
         />
         <SettingsRow

@@ -25,7 +25,11 @@ export function ImportRows({ latestRun }: { latestRun?: SyncRunSummary }) {
         <SettingsRow
           icon="list-outline"
           title="Sync log"
-          caption={`Latest: ${resultOf(latestRun).toLowerCase()}`}
+          caption={
+            latestRun.status === 'running'
+              ? 'A sync is under way'
+              : `Latest: ${resultOf(latestRun).toLowerCase()}`
+          }
           onPress={() => navigate('SyncRuns')}
         />
       )}

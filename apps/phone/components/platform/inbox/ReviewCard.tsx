@@ -6,6 +6,7 @@ import { Columns } from '@/components/kit/Columns';
 import { Icon } from '@/components/kit/Icon';
 import { IconTile } from '@/components/kit/IconTile';
 import { Text } from '@/components/kit/Text';
+import { PairLines } from './PairLines';
 import { REVIEW_LOOKS } from './review-looks';
 import type { Decision } from './useDecisions';
 import { useReviewLinks } from './useReviewLinks';
@@ -50,7 +51,11 @@ export function ReviewCard({ review, sending, onDecide, onShowGroup }: Props) {
             </Text>
             {open && <Icon name="chevron-forward" size={18} />}
           </View>
-          <Text tone="neutral">{review.explanation}</Text>
+          {review.kind === 'conflict' && review.count === 1 ? (
+            <PairLines review={review} />
+          ) : (
+            <Text tone="neutral">{review.explanation}</Text>
+          )}
         </Pressable>
         {dispute && (
           <Columns>
@@ -58,7 +63,7 @@ export function ReviewCard({ review, sending, onDecide, onShowGroup }: Props) {
             <Version label="Platform" value={dispute.theirs} />
           </Columns>
         )}
-        <Columns minWidth={140}>
+        <Columns minWidth={118}>
           {buttons.map((button) => (
             <Button key={button.label} compact {...button} />
           ))}

@@ -37,7 +37,7 @@ export function FilePreview({ preview, file }: { preview: RentalImport; file: Ta
       <Card>
         <FieldFrame
           label="The file is from"
-          hint="A rental is known by its platform and id, so a later sync or file does not double it."
+          hint="Check this. It is how a later sync or file recognises these rentals and does not double them."
         >
           <ChipRow
             wrap

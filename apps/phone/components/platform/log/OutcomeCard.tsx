@@ -15,16 +15,12 @@ export const OUTCOME_LOOKS = {
 
 function Change({ change: { label, before, after } }: { change: FieldChange }) {
   return (
-    <View className="flex-row gap-3">
-      <Text variant="caption" className="w-24">
-        {label}
+    <View>
+      <Text variant="label">{label}</Text>
+      {before !== null && <Text variant="caption">{`Was ${before}`}</Text>}
+      <Text variant="caption" tone="ink">
+        {before === null ? after : `Now ${after}`}
       </Text>
-      <View className="flex-1">
-        {before !== null && <Text variant="caption">{`Was ${before}`}</Text>}
-        <Text variant="caption" tone="ink">
-          {before === null ? after : `Now ${after}`}
-        </Text>
-      </View>
     </View>
   );
 }

@@ -58,7 +58,7 @@ test('a conflict lists the free vehicles, and says why the two cannot be joined'
 test('with no signal, a conflict can still be ended by cancelling one booking', async () => {
   await renderApp(`bookings/${theirs.id}/conflict`, { records });
   expect(await screen.findByText('Free vehicles could not be checked')).toBeOnTheScreen();
-  await press(/Cancel the booking.*Jean Dupont/);
+  fireEvent.press(screen.getAllByText('Cancel the booking')[0]!);
   await press('Cancel booking');
   expect(await screen.findByText('No conflict left')).toBeOnTheScreen();
 });
