@@ -9,6 +9,7 @@ import { PendingPage } from '@/components/kit/PendingPage';
 import { OverlapChart } from '@/components/platform/conflict/OverlapChart';
 import { Resolved } from '@/components/platform/conflict/Resolved';
 import { SideBySide } from '@/components/platform/conflict/SideBySide';
+import { useOverlaps } from '@/components/platform/conflict/useOverlaps';
 import { useSameRental } from '@/components/platform/conflict/useSameRental';
 import { WaysOut } from '@/components/platform/conflict/WaysOut';
 import { vehicleName } from '@/components/vehicles/wording';
@@ -22,7 +23,7 @@ export function ConflictScreen({ route }: PageProps<'Conflict'>) {
   const [chosenId, setChosenId] = useState('');
   // The pair comes from the device, so the page opens at once and offline; the server adds its advice.
   const own = useRecord('bookings', bookingId);
-  const otherIds = own.record?.conflictsWith ?? [];
+  const otherIds = useOverlaps(own.record);
   const otherId = otherIds.includes(chosenId) ? chosenId : otherIds[0];
   const other = useRecord('bookings', otherId);
   const advice = useResource<BookingConflict>(`/bookings/${bookingId}/conflict`, undefined, {

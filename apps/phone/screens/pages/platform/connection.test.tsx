@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { aConnection, aRun, aStatus, pageWith } from '@/testing/platform-records';
 import { renderApp } from '@/testing/render';
 
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name: string | RegExp) =>
+  void fireEvent.press(await screen.findByRole('button', { name }));
 
 test('connecting sends the token without its scheme, then syncs', async () => {
   let connection = aConnection({ connected: false });

@@ -4,7 +4,8 @@ import { aReview, aStatus, pageWith } from '@/testing/platform-records';
 import { aBooking, aVehicle } from '@/testing/records';
 import { renderApp } from '@/testing/render';
 
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name: string | RegExp) =>
+  void fireEvent.press(await screen.findByRole('button', { name }));
 
 const clio = aVehicle();
 const twingo = aVehicle({ plate: 'EF-456-GH', model: 'Twingo' });
