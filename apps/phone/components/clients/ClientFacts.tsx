@@ -4,7 +4,15 @@ import { useFormat } from '@/hooks/useFormat';
 import { Text } from '../kit/Text';
 import { fieldText } from './wording';
 
-const FACTS = ['phone', 'birthDate', 'email', 'licenceNumber', 'licenceExpiry', 'address'] as const;
+const FACTS = [
+  'phone',
+  'birthDate',
+  'email',
+  'licenceNumber',
+  'licenceExpiry',
+  'legalId',
+  'address',
+] as const;
 const LONG: readonly string[] = ['email', 'address'];
 
 /** The details on record, two abreast where they are short. */

@@ -60,10 +60,17 @@ export function ClientFields({ control, clientId, onSimilar, short = false }: Pr
           <TextField control={control} name="company" label={LABELS.company} kind="name" />
           <TextField
             control={control}
+            name="legalId"
+            label={LABELS.legalId}
+            kind="code"
+            hint="Their company or VAT number."
+          />
+          <TextField
+            control={control}
             name="address"
             label={LABELS.address}
             multiline
-            hint="The company and address are printed on invoices."
+            hint="The company, legal ID and address are printed on invoices."
           />
           <TextField control={control} name="notes" label="Notes" multiline />
         </Section>

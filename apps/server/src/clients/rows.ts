@@ -1,11 +1,13 @@
 import {
   fromCents,
+  fullName,
   identifierKeys,
   normalisePhone,
   toIso,
   type Client,
   type ClientFields,
   type DoNotRent,
+  type Invoice,
 } from '@fleet/domain';
 import { toFlag, type Unscoped } from '../db/columns';
 import type { Scope } from '../db/scope';
@@ -30,6 +32,7 @@ export const clientFieldsOf = (row: ClientRow): ClientFields => ({
   firstName: row.firstName,
   lastName: row.lastName,
   company: row.company,
+  legalId: row.legalId,
   email: row.email,
   phone: row.phone,
   address: row.address,
@@ -64,6 +67,19 @@ export const presentClient = (row: ClientRow): Client => ({
   erased: row.erased === 1,
   createdAt: toIso(row.createdAt),
   updatedAt: toIso(row.updatedAt),
+});
+
+/** The client as an invoice or a statement names them. */
+export const buyerOf = ({
+  company,
+  legalId,
+  address,
+  ...name
+}: Omit<ClientFields, 'archived'>): Invoice['buyer'] => ({
+  name: fullName(name),
+  company,
+  legalId,
+  address,
 });
 
 /** The columns for a client's fields, with the keys for matching. */

@@ -20,10 +20,12 @@ import { readBookings } from '../bookings/queries';
 import type { Scope } from '../db/scope';
 import { Download } from '../http/transfers';
 import { presentInvoice } from '../invoices/queries';
+import { buyerBlock } from '../pdf/buyer';
 import { sellerBlock } from '../pdf/seller';
 import { makePdf, type Column, type Sheet } from '../pdf/sheet';
 import { bookingsOf, invoicesOf } from './history-queries';
 import { readClient } from './queries';
+import { buyerOf } from './rows';
 
 interface Statement {
   client: Client;
@@ -146,10 +148,7 @@ export async function clientStatement(scope: Scope, id: string, period: Statemen
     { title: `Statement for ${fullName(client)}`, date: scope.now },
     async (sheet) => {
       sheet.title('Statement', [periodText(period), `Made ${formatDay(today)}`]);
-      sheet.parties([
-        sellerBlock(scope.business),
-        { label: 'Client', name: fullName(client), lines: [client.company, client.address] },
-      ]);
+      sheet.parties([sellerBlock(scope.business), buyerBlock(buyerOf(client), 'Client')]);
       await writeRows(sheet, scope, statement);
     },
   );

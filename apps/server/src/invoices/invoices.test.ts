@@ -96,6 +96,7 @@ test('the PDF names both parties in any European alphabet, and says when it is v
     firstName: 'Łukasz Żółć',
     lastName: 'Иван Γιώργος',
     company: '<b>Acme</b>',
+    legalId: 'FR40303265045',
   });
   const invoice = await invoiceNew(owner, { clientId: client.id });
   const text = await pdfText(await owner.get(invoice.pdfPath));
@@ -103,6 +104,7 @@ test('the PDF names both parties in any European alphabet, and says when it is v
     invoice.number,
     'Łukasz Żółć Иван Γιώργος',
     '<b>Acme</b>',
+    'Legal ID: FR40303265045',
     '1 234,56 €',
     '812 345 678 00019',
     'FR12812345678',
@@ -122,7 +124,7 @@ test('the PDF stays the same when its client is renamed, merged and erased', asy
   const { clientId, pdfPath } = await invoiceNew(owner);
   const issued = await owner.get(pdfPath);
   const survivor = await owner.addClient({ firstName: 'Zoé' });
-  await owner.patch(`/clients/${clientId}`, { lastName: 'Durand' });
+  await owner.patch(`/clients/${clientId}`, { lastName: 'Durand', legalId: 'FR40303265045' });
   await owner.post(`/clients/${survivor.id}/merge`, { otherId: clientId });
   await owner.post(`/clients/${survivor.id}/erase`);
   expect((await owner.get(pdfPath)).equals(issued)).toBe(true);

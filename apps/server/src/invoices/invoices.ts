@@ -5,13 +5,13 @@ import {
   formatPeriod,
   fromBasisPoints,
   fromCents,
-  fullName,
   yearAt,
   type InvoiceStatus,
 } from '@fleet/domain';
 import { periodOfRow } from '../bookings/queries';
 import { saveBookings } from '../bookings/save';
 import type { BookingRow } from '../bookings/tables';
+import { buyerOf } from '../clients/rows';
 import { refreshClientTotals } from '../clients/totals-queries';
 import { toFlag } from '../db/columns';
 import type { Write } from '../db/scope';
@@ -28,7 +28,7 @@ async function contentFor(tx: Write, booking: BookingRow): Promise<InvoiceConten
   const label = `Rental of ${make} ${model} (${plate})\n${formatPeriod(periodOfRow(booking), timeZone)}`;
   return {
     seller: { name, legalId, vatNumber, address },
-    buyer: { name: fullName(client), company: client.company, address: client.address },
+    buyer: buyerOf(client),
     footer: invoiceFooter,
     currency,
     lines: [

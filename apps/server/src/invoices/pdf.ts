@@ -1,6 +1,7 @@
 import { formatDay, formatMoney, sumAmounts, withVat, type Invoice } from '@fleet/domain';
 import type { Scope } from '../db/scope';
 import { Download } from '../http/transfers';
+import { buyerBlock } from '../pdf/buyer';
 import { sellerBlock } from '../pdf/seller';
 import { makePdf, type Column, type Sheet } from '../pdf/sheet';
 import { businessFolder, type FileStore } from '../storage/files';
@@ -28,14 +29,7 @@ async function writeInvoice(sheet: Sheet, invoice: Invoice): Promise<void> {
     });
     sheet.space();
   }
-  sheet.parties([
-    sellerBlock(invoice.seller),
-    {
-      label: 'Billed to',
-      name: buyer.company ?? buyer.name,
-      lines: [buyer.company && buyer.name, buyer.address],
-    },
-  ]);
+  sheet.parties([sellerBlock(invoice.seller), buyerBlock(buyer)]);
   await sheet.table(
     COLUMNS,
     lines.map(({ label, qty, unitExVat, vatRate, exVat }) => [

@@ -19,6 +19,8 @@ export const clientFields = z.object({
   firstName: requiredText(),
   lastName: requiredText(),
   company: orBlank(text()),
+  /** A company or VAT number, for invoices. */
+  legalId: orBlank(text()),
   email: orBlank(email),
   phone: orBlank(text(40).regex(/(\d\D*){4}/, 'Enter a phone number.')),
   address: orBlank(text(TEXT_LIMITS.line)),
@@ -34,6 +36,7 @@ export type ClientFields = z.infer<typeof clientFields>;
 
 export const CLIENT_DEFAULTS = {
   company: null,
+  legalId: null,
   email: null,
   phone: null,
   address: null,

@@ -21,7 +21,12 @@ export const invoiceSchema = z.object({
   issueDate: day,
   /** Seller and buyer as they were on the day of issue. */
   seller: z.object({ name: z.string(), legalId: z.string(), vatNumber: z.string(), address: z.string() }),
-  buyer: z.object({ name: z.string(), company: z.string().nullable(), address: z.string().nullable() }),
+  buyer: z.object({
+    name: z.string(),
+    company: z.string().nullable(),
+    legalId: z.string().nullable(),
+    address: z.string().nullable(),
+  }),
   footer: z.string(),
   currency: z.string(),
   lines: z.array(invoiceLineSchema),

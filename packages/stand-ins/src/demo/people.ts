@@ -17,10 +17,12 @@ export type Person = ReturnType<typeof personNumbered>;
 export function personNumbered(index: number) {
   const firstName = nth(FIRST_NAMES, index);
   const lastName = nth(LAST_NAMES, index);
+  const inBusiness = index % 17 === 3;
   return {
     firstName,
     lastName,
-    company: index % 17 === 3 ? nth(COMPANIES, index) : null,
+    company: inBusiness ? nth(COMPANIES, index) : null,
+    legalId: inBusiness ? `000 ${100 + (index % 900)} 678 00010` : null,
     email: `${compactKey(firstName)}.${compactKey(lastName)}@example.com`.toLowerCase(),
     phone: `+3363998${1000 + ((index * 613) % 9000)}`,
     street: `${1 + ((index * 7) % 90)} ${nth(STREETS, index)}`,

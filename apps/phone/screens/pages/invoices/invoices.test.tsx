@@ -22,7 +22,7 @@ const anInvoice = (number, status, id = nextId()) => ({
   bookingId: booking.id,
   clientId: booking.clientId,
   issueDate: '2025-03-12',
-  buyer: { name: 'Jean Dupont', company: null, address: null },
+  buyer: { name: 'Jean Dupont', company: null, legalId: null, address: null },
   lines: [],
   totalExVat: 100,
   totalVat: 20,

@@ -164,6 +164,7 @@ describe('exporting the list', () => {
       phone: '0612345678',
       licenceNumber: '001234567890',
       birthDate: '1980-02-01',
+      legalId: '81234567800019',
     },
   ];
   const details = (clients: Client[]) =>

@@ -10,7 +10,10 @@ const personSchema = clientFields.omit({ externalId: true, archived: true });
 const MOST_NAME_SHOWN = 120;
 const ROUNDED_BY_EXCEL = /^\d([.,]\d+)?E\+\d+$/i;
 
-function identifierIn(row: TableRow<ClientColumn>, key: 'phone' | 'licenceNumber'): string | null {
+function identifierIn(
+  row: TableRow<ClientColumn>,
+  key: 'phone' | 'licenceNumber' | 'legalId',
+): string | null {
   const text = row.text(key);
   if (!text || !ROUNDED_BY_EXCEL.test(text)) return text;
   throw row.problem(key, 'was shortened by the spreadsheet. Format the column as text and type it again.');
@@ -37,6 +40,7 @@ function personIn(
     firstName: oneLine(name.firstName),
     lastName: oneLine(name.lastName),
     company: row.text('company'),
+    legalId: identifierIn(row, 'legalId'),
     email: row.text('email'),
     phone: identifierIn(row, 'phone'),
     address: addressIn(row),

@@ -2,10 +2,10 @@ import { externalIdTable, feedIndex, index, RECORD, RECORD_KEY, refers, SCOPED }
 
 export const createClients = [
   `create table clients (
-    ${RECORD}, "firstName" text not null, "lastName" text not null, company text, email text, phone text, address text,
-    "birthDate" text, "licenceNumber" text, "licenceExpiry" text, notes text not null, "externalId" text,
-    archived integer not null, "doNotRent" text, erased integer not null, "mergedIntoId" text, "createdAt" bigint not null,
-    "licenceKey" text, "phoneKey" text, "emailKey" text,
+    ${RECORD}, "firstName" text not null, "lastName" text not null, company text, "legalId" text, email text,
+    phone text, address text, "birthDate" text, "licenceNumber" text, "licenceExpiry" text, notes text not null,
+    "externalId" text, archived integer not null, "doNotRent" text, erased integer not null, "mergedIntoId" text,
+    "createdAt" bigint not null, "licenceKey" text, "phoneKey" text, "emailKey" text,
     "bookingCount" integer not null, rentals integer not null, "activeCount" integer not null,
     "platformCount" integer not null, "lastRentalAt" bigint not null, "bookedUntil" bigint, "plateKeys" text not null,
     "spentCents" bigint not null, "spentExVatCents" bigint not null, "upcomingCents" bigint not null,
