@@ -62,6 +62,11 @@ export class Database {
       .execute(async (open) => work(await lockBusiness(open, businessId, this.now(), { isUnseen: true })));
   }
 
+  /** After an erasure: SQLite's log keeps the earlier versions of rows until it is emptied. */
+  async emptyLog(): Promise<void> {
+    if (this.engine === 'sqlite') await sql`pragma wal_checkpoint(truncate)`.execute(this.writer);
+  }
+
   async close(): Promise<void> {
     await this.reader.destroy();
     await this.writer.destroy();
