@@ -20,6 +20,9 @@ interface Props {
 
 const VARIANTS = { primary: 'main', neutral: 'secondary', danger: 'danger' } as const;
 
+/** Roughly; buttons stack rather than break their labels. */
+const widthOf = (label: string) => 30 + 7.5 * label.length;
+
 function Version({ label, value }: { label: string; value: string }) {
   return (
     <View className="grow gap-1 rounded-field bg-page p-3">
@@ -63,7 +66,7 @@ export function ReviewCard({ review, sending, onDecide, onShowGroup }: Props) {
             <Version label="Platform" value={dispute.theirs} />
           </Columns>
         )}
-        <Columns minWidth={118}>
+        <Columns minWidth={Math.max(...buttons.map(({ label }) => widthOf(label)))}>
           {buttons.map((button) => (
             <Button key={button.label} compact {...button} />
           ))}
