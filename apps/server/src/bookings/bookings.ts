@@ -12,6 +12,7 @@ import {
 import { resolveClient } from '../clients/queries';
 import type { Write } from '../db/scope';
 import { forbiddenByRule, refuseProblems } from '../errors';
+import { keepPaymentsOn } from '../platform/amounts';
 import { refuseNewOverlap } from './conflicts';
 import { periodOfRow } from './queries';
 import { saveBookings } from './save';
@@ -112,6 +113,7 @@ export async function deleteBooking(tx: Write, id: string): Promise<string[]> {
     );
   }
   const inspections = await tx.from('inspections').select('id').where('bookingId', '=', id).execute();
+  await keepPaymentsOn(tx, id);
   await saveBookings(tx, [{ before, after: null }]);
   return inspections.map((inspection) => inspection.id);
 }

@@ -8,7 +8,7 @@ import type { BookingValues } from './tables';
 /** Conflicts grow with the square of this number, and only a wrong file comes near it. */
 export const MOST_BOOKINGS_AT_ONCE = 200;
 
-const span = (a: Period, b: Period): Period => ({
+export const span = (a: Period, b: Period): Period => ({
   start: Math.min(a.start, b.start),
   end: Math.max(a.end, b.end),
 });

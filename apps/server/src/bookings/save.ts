@@ -37,7 +37,7 @@ const changesTotals = changesAny([
   'invoiceId',
 ]);
 
-const movesOrFrees = (change: BookingChange) =>
+export const movesOrFrees = (change: BookingChange) =>
   changesAny(['vehicleId', 'startAt', 'endAt'])(change) ||
   (change.before?.status === 'cancelled') !== (change.after?.status === 'cancelled');
 

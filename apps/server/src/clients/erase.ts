@@ -1,7 +1,7 @@
 import { CLIENT_DEFAULTS, UNFINISHED_STATUSES } from '@fleet/domain';
 import type { Write } from '../db/scope';
 import { forbiddenByRule } from '../errors';
-import { forgetClientsInImports } from '../platform/hooks';
+import { forgetClientsInImports } from '../platform/erasure';
 import { bookingsOf } from './history-queries';
 import { familyOf } from './merge-queries';
 import { resolveClient } from './queries';

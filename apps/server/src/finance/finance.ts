@@ -9,7 +9,7 @@ import {
   type Revenue,
 } from '@fleet/domain';
 import type { Scope } from '../db/scope';
-import { platformAmountsIn } from '../platform/hooks';
+import { platformAmountsIn } from '../platform/amounts';
 import { conflictsCountedIn, rentedDuring, revenueByVehicle, revenueIn, type RevenueCents } from './queries';
 
 const MONTHS_SHOWN = 12;

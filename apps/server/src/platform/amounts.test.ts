@@ -1,4 +1,4 @@
-import type { Finance } from '@fleet/domain';
+import { sumAmounts, type Finance } from '@fleet/domain';
 import { expect, test } from 'vitest';
 import { during, inDays, usePlatform, type Agency } from './testing/agency';
 
@@ -84,4 +84,44 @@ test('a business in another currency is told so, and nothing is asked of the pla
   getaround.addSampleRentals();
   expect(await agency.sync()).toMatchObject({ status: 'failed', error: expect.stringMatching(/euro.*CHF/) });
   expect(getaround.count()).toBe(0);
+});
+
+test('revenue and the other amounts come to what the platform paid, to the cent', async () => {
+  const historyFrom = inDays(-60).slice(0, 10);
+  const agency = await newAgency({}, { historyFrom });
+  const [deleted, invoiced, refunded] = [5600, 5601, 5602, 5607].map((price) =>
+    getaround.addFinishedRental({ ...during(-6, -4), price }),
+  );
+  const beforeHistory = getaround.addRental(during(-72, -70));
+  const notStarted = getaround.addRental(during(-2, -1));
+  const expectEveryCent = async () => {
+    const months = new Set([-70, -45, -20, -4, 0, 1].map((days) => inDays(days).slice(0, 7)));
+    const seen = [];
+    for (const month of months) {
+      const { revenueIncVat, platformAmounts } = await agency.owner.get<Finance>(`/finance?month=${month}`);
+      seen.push(revenueIncVat, ...platformAmounts.map(({ amount }) => amount));
+    }
+    const paid = [...getaround.invoices.values()].map((invoice) => invoice.total_price / 100);
+    expect(sumAmounts(seen)).toBe(sumAmounts(paid));
+  };
+  await agency.sync();
+  await expectEveryCent();
+
+  await agency.owner.delete(`/bookings/${(await agency.bookingOf(deleted!)).id}`);
+  await agency.owner.post(`/bookings/${(await agency.bookingOf(invoiced!)).id}/invoice`, {});
+  await expectEveryCent();
+
+  getaround.addInvoice(deleted!.id, { driver_toll_compensation: 777 });
+  getaround.addInvoice(invoiced!.id, { extra_distance_payment: 1200 });
+  getaround.addInvoice(refunded!.id, { driver_compensation: -9000 });
+  getaround.addInvoice(beforeHistory.id, { damage_compensation: 40_000 });
+  getaround.addInvoice(notStarted.id, { driver_rental_payment: 12_000 });
+  getaround.addInvoice(404, { driver_cancellation_fee: 2500 });
+  await agency.sync();
+  await expectEveryCent();
+
+  await agency.connect({ historyFrom: inDays(-80).slice(0, 10) });
+  await agency.sync();
+  expect(await agency.detailsOf(beforeHistory)).toMatchObject({ payout: 400 });
+  await expectEveryCent();
 });

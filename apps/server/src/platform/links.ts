@@ -36,6 +36,10 @@ export const drives = (
   booking: Pick<BookingRow, 'platform' | 'externalId'>,
 ): boolean => link.platform === booking.platform && link.externalId === booking.externalId;
 
+/** The same in SQL, with `platformRentals as link`. */
+export const LINK_DRIVES_BOOKING = sql<SqlBool>`link."businessId" = bookings."businessId"
+  and link."externalId" = bookings."externalId" and link.platform = bookings.platform`;
+
 export const toLink = ({ businessId, updatedAt, last, questions, ...same }: LinkRow): Link => ({
   ...same,
   last: JSON.parse(last) as LastValues,
@@ -68,15 +72,6 @@ export const linkRowsOf = (scope: Scope, bookingIds: readonly string[]): Promise
   readInBatches(bookingIds, (batch) =>
     scope.from('platformRentals').selectAll().where('bookingId', 'in', batch).execute(),
   );
-
-export const linksWithBookings = (scope: Scope) =>
-  scope
-    .from('platformRentals')
-    .innerJoin('bookings', (join) =>
-      join.on(
-        sql<SqlBool>`bookings."businessId" = "platformRentals"."businessId" and bookings.id = "platformRentals"."bookingId"`,
-      ),
-    );
 
 export async function saveLink(tx: Write, link: Link): Promise<void> {
   const { platform, externalId, ...values } = linkRow(link);

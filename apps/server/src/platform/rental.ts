@@ -20,6 +20,9 @@ export interface Charge {
   cents: number;
 }
 
+export const totalOf = (charges: readonly Charge[]): number =>
+  charges.reduce((total, charge) => total + charge.cents, 0);
+
 export type Progress = 'confirmed' | 'active' | 'completed';
 
 /** Why a source cannot tell what became of a rental, so that a person must. */
@@ -50,6 +53,12 @@ export interface UnreadableRental {
   reason: string;
 }
 
+/** All that was paid on a rental for which there is no booking. */
+export interface UnbookedRental {
+  externalId: string;
+  payments: { at: number; cents: number }[];
+}
+
 /** A person whose details changed on the platform. */
 export interface PersonUpdate {
   person: PlatformPerson;
@@ -63,6 +72,7 @@ export interface RentalBatch {
   /** No id appears twice. */
   rentals: PlatformRental[];
   unreadable?: UnreadableRental[];
+  unbooked?: UnbookedRental[];
   people?: PersonUpdate[];
 }
 

@@ -127,6 +127,8 @@ export interface PlatformTables {
   platformConnections: ConnectionRow;
   platformEvents: Scoped & { type: string; subject: string };
   platformRentals: LinkRow;
+  /** What a platform paid on a rental that has no booking to show it on. */
+  unbookedPayments: Scoped & { platform: string; externalId: string; at: number; cents: number };
   syncRuns: RunRow;
   syncOutcomes: OutcomeRow;
   /** `snapshot` is JSON of a `JoinSnapshot`. */

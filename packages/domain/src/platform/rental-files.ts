@@ -19,6 +19,8 @@ export const rentalImportSchema = syncRunSchema.extend({
   dryRun: z.boolean(),
   /** The platform that the file is taken to be from. */
   source: z.string(),
+  /** False when neither the request nor the columns say, so that a person should be asked. */
+  sourceKnown: z.boolean(),
   pricesIncludeVat: z.boolean(),
   /** What settled `pricesIncludeVat`. */
   vatBasisFrom: z.enum(['request', 'heading', 'connection']),

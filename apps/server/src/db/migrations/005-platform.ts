@@ -16,6 +16,10 @@ export const createPlatform = [
     "matchedClientId" text not null, questions text, last text not null, primary key ("businessId", "externalId", platform))`,
   index('platformRentals', 'booking', ['bookingId']),
   `${index('platformRentals', 'asking', ['questions'])} where questions is not null`,
+  `create table "unbookedPayments" (
+    ${SCOPED}, platform text not null, "externalId" text not null, at bigint not null, cents bigint not null)`,
+  index('unbookedPayments', 'rental', ['externalId']),
+  index('unbookedPayments', 'time', ['at']),
 
   `create table "syncRuns" (
     ${RECORD}, at bigint not null, "finishedAt" bigint, status text not null, cause text not null, platform text not null,

@@ -22,7 +22,7 @@ const MOST_RENTALS = 50_000;
 export interface RentalFile {
   batch: RentalBatch;
   /** How it was read, for the preview. */
-  reading: Pick<RentalImport, 'source' | 'pricesIncludeVat' | 'vatBasisFrom' | 'layout'>;
+  reading: Pick<RentalImport, 'source' | 'sourceKnown' | 'pricesIncludeVat' | 'vatBasisFrom' | 'layout'>;
 }
 
 async function vatBasis(scope: Scope, heading: string, asked: boolean | undefined) {
@@ -91,6 +91,6 @@ export async function readRentalFile(
   };
   return {
     batch: { platform: source, via: 'file', ...(await rentalsIn(table, context)) },
-    reading: { source, ...basis, layout },
+    reading: { source, sourceKnown: isTuro || options.source !== undefined, ...basis, layout },
   };
 }

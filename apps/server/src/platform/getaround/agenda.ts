@@ -3,7 +3,8 @@ import { DAY_MS, GETAROUND, isUnfinished, startOfDay } from '@fleet/domain';
 import type { Scope, Write } from '../../db/scope';
 import { saveConnection, type Connection } from '../connection-queries';
 import { linksByExternalId } from '../links';
-import { hear, holdersOf } from './heard';
+import { holdersOf } from '../reconcile/queries';
+import { hear } from './heard';
 import { listTasks, queueTasks, recordTask, STAGE, windowStart } from './tasks';
 
 const AHEAD_MS = 366 * DAY_MS;
@@ -23,7 +24,7 @@ export async function queueEvents(tx: Write): Promise<boolean> {
   const place = { stage: STAGE.event, at: tx.now };
   for (const { type, subject } of events) {
     if (type === 'user.updated') {
-      const isClient = (await holdersOf(tx, [subject])).has(subject);
+      const isClient = (await holdersOf(tx, GETAROUND, [subject])).has(subject);
       if (isClient) await queueTasks(tx, [recordTask('user', subject, place)]);
     } else {
       await hear(tx, subject, () => (type === 'rental.canceled' ? { cancelled: true } : {}));

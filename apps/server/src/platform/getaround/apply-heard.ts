@@ -5,13 +5,14 @@ import type { Write } from '../../db/scope';
 import type { Secrets } from '../../storage/secrets';
 import { loadConnection } from '../connection-queries';
 import { applyRentals, type Applied } from '../reconcile/apply';
+import { CROWDED_OUT } from '../reconcile/crowding';
 import { isLongOver, type PlatformRental, type UnreadableRental } from '../rental';
 import type { HeardRentalRow } from '../tables';
-
+import { historyStart } from './agenda';
 import { factsOf } from './heard';
 import { dropAppliedPeople, partiesOf, unappliedPeople } from './parties';
 import { queueTasks, STAGE } from './tasks';
-import { toRental, type RentalFacts } from './to-rental';
+import { paymentsSince, toRental, type RentalFacts } from './to-rental';
 
 /** After this, only an invoice, a handover or an event reopens a rental that was never picked up. */
 const WATCHED_AFTER_END_MS = 30 * DAY_MS;
@@ -35,12 +36,6 @@ async function readInFull(tx: Write) {
     isLongOver(details.ends_at, tx.now) &&
     invoicesUnreadUntil > Math.min(details.booked_at ?? Infinity, details.starts_at);
 
-  await tx
-    .update('getaroundRentals')
-    .set({ pending: 0 })
-    .where('pending', '=', 1)
-    .where('standing', '=', 'beforeHistory')
-    .execute();
   const pending = await tx
     .from('getaroundRentals')
     .selectAll()
@@ -50,55 +45,76 @@ async function readInFull(tx: Write) {
   const ready = pending
     .filter((row) => !unfinished.has(row.id))
     .map((row) => ({ id: row.id, facts: factsOf(row), standing: row.standing }))
-    .filter(({ facts }) => !awaitsInvoices(facts));
+    .filter(({ facts, standing }) => standing === 'beforeHistory' || !awaitsInvoices(facts));
   return { ready, nothingQueued: tasks.length === 0 };
 }
+
+type Heard = Awaited<ReturnType<typeof readInFull>>['ready'][number];
+
+const settle = (tx: Write, applied: readonly Heard[]) =>
+  inBatches(applied, async (batch) => {
+    for (const { id, facts, standing } of batch) {
+      await tx.patch('getaroundRentals', id, { pending: 0, standing, facts: JSON.stringify(facts) });
+    }
+  });
 
 export async function applyHeard(
   tx: Write,
   secrets: Secrets,
   setAside: UnreadableRental[],
 ): Promise<Applied> {
-  const includesVat = (await loadConnection(tx)).pricesIncludeVat === 1;
-
+  const connection = await loadConnection(tx);
+  const includesVat = connection.pricesIncludeVat === 1;
   const { ready, nothingQueued } = await readInFull(tx);
-
+  const isWanted = ({ standing }: Heard) => standing !== 'beforeHistory';
   const parties = await partiesOf(
     tx,
-    ready.map(({ facts }) => facts),
+    ready.filter(isWanted).map(({ facts }) => facts),
     { stage: STAGE.history, at: 0 },
   );
   await queueTasks(tx, parties.missing);
+  const complete = ready.filter((heard) => !isWanted(heard) || parties.areKnown(heard.facts));
 
   const rentals: PlatformRental[] = [];
   const unreadable = [...setAside];
-  await inBatches(ready, async (batch) => {
-    for (const heard of batch) {
-      const { id, facts } = heard;
-      const { details, problem } = facts;
-      if (!parties.areKnown(facts)) continue;
-      if (problem && !(details && facts.cancelled)) {
-        unreadable.push({ externalId: id, reason: problem });
-      } else if (details) {
-        const rental = toRental(
-          { ...facts, details },
-          { externalId: id, includesVat, ...parties.of(details) },
-          tx.now,
-        );
-        rentals.push(rental);
-        heard.standing = standingOf(rental, tx.now);
-        facts.appliedUserId = details.user_id;
-      }
-      await tx.patch('getaroundRentals', id, {
-        pending: 0,
-        standing: heard.standing,
-        facts: JSON.stringify(facts),
-      });
+  for (const heard of complete.filter(isWanted)) {
+    const { id: externalId, facts } = heard;
+    const { details, problem } = facts;
+    if (problem && !(details && facts.cancelled)) {
+      unreadable.push({ externalId, reason: problem });
+    } else if (details) {
+      const rental = toRental(
+        { ...facts, details },
+        { externalId, includesVat, ...parties.of(details) },
+        tx.now,
+      );
+      rentals.push(rental);
+      heard.standing = standingOf(rental, tx.now);
+      facts.appliedUserId = details.user_id;
     }
-  });
+  }
+  const since = historyStart(tx, connection);
+  const unbooked = complete
+    .filter(({ facts }) => facts.invoices && !facts.appliedUserId)
+    .map(({ id, facts }) => ({ externalId: id, payments: paymentsSince(since, facts, tx.now) }));
 
   const people = await unappliedPeople(tx, secrets);
-  const applied = await applyRentals(tx, { platform: GETAROUND, via: 'api', rentals, unreadable, people });
+  const applied = await applyRentals(tx, {
+    platform: GETAROUND,
+    via: 'api',
+    rentals,
+    unreadable,
+    unbooked,
+    people,
+  });
+  // These stay pending, so that they come in once there is room.
+  const crowdedOut = new Set(
+    applied.outcomes.filter(({ reason }) => reason === CROWDED_OUT).map(({ externalId }) => externalId),
+  );
+  await settle(
+    tx,
+    complete.filter(({ id }) => !crowdedOut.has(id)),
+  );
   await dropAppliedPeople(tx, secrets, people, nothingQueued && parties.missing.length === 0);
   return applied;
 }

@@ -1,5 +1,4 @@
 // What Getaround has told us so far. None of it is business data until a run applies it.
-import { GETAROUND } from '@fleet/domain';
 import { sql } from 'kysely';
 import { readInBatches } from '../../db/batches';
 import type { Unscoped } from '../../db/columns';
@@ -58,17 +57,3 @@ export async function keepRecord(tx: Write, kind: HeardRecordRow['kind'], id: st
 }
 
 export const updateUsers = (tx: Write) => tx.update('getaroundRecords').where('kind', '=', 'user');
-
-/** The ids of the clients who hold these Getaround ids, by that id. */
-export async function holdersOf(scope: Scope, userIds: readonly string[]) {
-  const rows = await readInBatches([...new Set(userIds)], (batch) =>
-    scope
-      .from('clientExternalIds')
-
-      .select(['externalId', 'recordId'])
-      .where('source', '=', GETAROUND)
-      .where('externalId', 'in', batch)
-      .execute(),
-  );
-  return new Map(rows.map((row) => [row.externalId, row.recordId]));
-}

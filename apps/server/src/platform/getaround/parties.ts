@@ -3,9 +3,10 @@ import { GETAROUND } from '@fleet/domain';
 import type { Scope, Write } from '../../db/scope';
 import type { Secrets } from '../../storage/secrets';
 import { PERSON_DETAILS } from '../reconcile/client-matcher';
+import { holdersOf } from '../reconcile/queries';
 import type { PersonUpdate } from '../rental';
 import type { HeardRecordRow } from '../tables';
-import { heardRecords, holdersOf, keepRecord, updateUsers } from './heard';
+import { heardRecords, keepRecord, updateUsers } from './heard';
 import type { CarReply, RentalReply, UserReply } from './replies';
 import { recordTask, type Place, type Task } from './tasks';
 import { toCar, toPerson, type RentalFacts } from './to-rental';
@@ -21,7 +22,7 @@ export async function partiesOf(scope: Scope, rentals: readonly RentalFacts[], p
     named.map((details) => details.car_id),
   );
   const users = await heardRecords(scope, 'user', userIds);
-  const holders = await holdersOf(scope, userIds);
+  const holders = await holdersOf(scope, GETAROUND, userIds);
 
   // An erased person's past rentals stay nameless, even those read later. A new one starts a fresh client.
   const erasedClientOf = ({ user_id: userId, ends_at: end }: RentalReply) => {
@@ -82,6 +83,7 @@ export async function dropAppliedPeople(
 ): Promise<void> {
   const holders = await holdersOf(
     tx,
+    GETAROUND,
     people.map(({ id }) => id),
   );
   for (const { id, person } of people) {

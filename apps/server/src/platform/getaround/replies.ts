@@ -51,6 +51,7 @@ export type UserReply = z.infer<typeof userReply>;
 export const invoiceSubject = z.object({ product_id: platformId });
 
 export const invoiceReply = z.object({
+  emitted_at: orNull(time),
   total_price: cents,
   currency: z.string().toUpperCase().pipe(z.literal('EUR')),
   charges: z.array(z.object({ type: field.requiredText(), amount: cents })).nullish(),

@@ -3,6 +3,7 @@ import { isCancellationCharge, isRevenueCharge, normalisePhone, TRIP_PRICE, UNIT
 import {
   doubtAbout,
   isLongOver,
+  totalOf,
   UNKNOWN_MAKE,
   UNNAMED_PERSON,
   type Charge,
@@ -29,8 +30,6 @@ export interface RentalFacts {
   /** The driver as of the last time that it was applied. */
   appliedUserId?: string;
 }
-
-const sum = (charges: readonly Charge[]) => charges.reduce((total, charge) => total + charge.cents, 0);
 
 function chargesOf(invoices: readonly InvoiceReply[]): Charge[] {
   const byType = new Map<string, number>();
@@ -85,6 +84,12 @@ export function toPerson(externalId: string, user: UserReply | null, country: st
   };
 }
 
+/** For a rental that gets no booking, so that its money goes by the dates of its invoices. */
+export const paymentsSince = (since: number, { invoices = {} }: RentalFacts, now: number) =>
+  Object.values(invoices)
+    .flatMap((invoice) => (invoice ? { at: invoice.emitted_at ?? now, cents: invoice.total_price } : []))
+    .filter(({ at }) => at >= since);
+
 export function toRental(
   facts: RentalFacts & { details: RentalReply },
   given: Pick<PlatformRental, 'externalId' | 'car' | 'person' | 'erasedClientId' | 'includesVat'>,
@@ -100,9 +105,12 @@ export function toRental(
     ...stateOf(facts, details.ends_at, charges, now),
     start: details.starts_at,
     end: details.ends_at,
-    amountCents: Math.max(0, priceUntilInvoiced + sum(charges.filter(({ type }) => isRevenueCharge(type)))),
+    amountCents: Math.max(
+      0,
+      priceUntilInvoiced + totalOf(charges.filter(({ type }) => isRevenueCharge(type))),
+    ),
     charges,
-    payoutCents: invoices.length > 0 ? sum(charges) : null,
+    payoutCents: invoices.length > 0 ? totalOf(charges) : null,
     startMileage: facts.pickUp?.mileage ?? null,
     endMileage: facts.dropOff?.mileage ?? null,
     note: unreadable && `Getaround’s invoice ${unreadable} is unreadable or not in euros, and is left out.`,

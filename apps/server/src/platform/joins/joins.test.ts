@@ -1,6 +1,7 @@
 import { conflictSchema, type Booking, type BookingJoin, type Page, type Twin } from '@fleet/domain';
 import { expect, test } from 'vitest';
-import { between, during, usePlatform } from '../testing/agency';
+import { MOST_BOOKINGS_AT_ONCE } from '../../bookings/conflicts';
+import { between, during, inDays, usePlatform } from '../testing/agency';
 
 const { getaround, newAgency } = usePlatform();
 
@@ -158,4 +159,42 @@ test('likely twins are one decision, and a pair that was parted again is not sug
   await owner.post(`/booking-joins/${joinIds[0]}/undo`);
   expect(await owner.post('/platform/twins/confirm')).toEqual({ joined: 0, joinIds: [] });
   expect(await agency.reviews('conflict')).toMatchObject([{ count: 1 }]);
+});
+
+test('two bookings that both have a checkout inspection are not joined', async () => {
+  const { owner, typed, imported, join } = await inConflict({ status: 'active' });
+  await owner.inspect(imported.id, 'checkout');
+  const { others } = conflictSchema.parse(await owner.get(`/bookings/${typed.id}/conflict`));
+  expect(others).toMatchObject([{ cannotJoin: expect.stringContaining('Both were inspected') }]);
+  await expect(join()).rejects.toThrow(/Both were inspected/);
+});
+
+test('a nameless file row under no platform is the likely twin of the rental with its id', async () => {
+  const agency = await newAgency();
+  const car = getaround.addCar();
+  const { id, starts_at, ends_at } = getaround.addRental({ ...during(3, 5), car_id: car.id });
+  const file = `Id,Plate,Start,End,Price\n${[id, car.plate_number, starts_at, ends_at, 120].join()}`;
+  expect((await agency.upload(file)).body).toMatchObject({ source: 'other', sourceKnown: false });
+  await agency.sync();
+  expect(await agency.owner.post('/platform/twins/confirm')).toMatchObject({ joined: 1 });
+});
+
+test('rentals past the most that one vehicle can hold wait for room, and do not fail the sync', async () => {
+  const agency = await newAgency();
+  const car = getaround.addCar();
+  const row = (_: unknown, id: number) => [id, car.plate_number, inDays(3), inDays(5), 120].join();
+  await agency.upload(
+    ['Id,Plate,Start,End,Price', ...Array.from({ length: MOST_BOOKINGS_AT_ONCE }, row)].join('\n'),
+  );
+  const excess = getaround.addRental({ ...during(2, 4), car_id: car.id });
+  getaround.addRental({ ...during(6, 7), car_id: car.id });
+  expect(await agency.sync()).toMatchObject({
+    imported: 1,
+    newClients: 1,
+    outcomes: [{ externalId: String(excess.id), reason: expect.stringContaining('same time') }, {}],
+  });
+
+  await agency.edit('0', { status: 'cancelled' });
+  await agency.sync();
+  expect((await agency.bookingOf(excess)).clientName).toContain('Camille');
 });

@@ -1,8 +1,9 @@
-import type { PersonName } from '@fleet/domain';
-import { sql, type SqlBool } from 'kysely';
+import type { InspectionKind, PersonName } from '@fleet/domain';
+import { sql } from 'kysely';
 import type { BookingRow } from '../../bookings/tables';
 import type { Scope, Write } from '../../db/scope';
 import { notFound } from '../../errors';
+import { LINK_DRIVES_BOOKING } from '../links';
 import type { PlatformTables } from '../tables';
 import { looksLikeTwins, oursAndTheirs, type Sourced } from './rules';
 
@@ -13,18 +14,18 @@ const ofClient = (column: keyof PersonName) =>
   sql<string>`(select ${sql.ref(column)} from clients
     where clients."businessId" = bookings."businessId" and clients.id = bookings."clientId")`.as(column);
 
+const inspectionsOf = (kind: InspectionKind) =>
+  sql<number>`(select count(*) from inspections
+    where inspections."businessId" = bookings."businessId" and inspections."bookingId" = bookings.id and kind = ${kind})`;
+
 /** Bookings with their client's name and the way they came in. */
 export const namedBookings = (scope: Scope) =>
   scope
     .from('bookings')
-    .leftJoin('platformRentals as link', (join) =>
-      join.on(
-        sql<SqlBool>`link."businessId" = bookings."businessId"
-          and link."externalId" = bookings."externalId" and link.platform = bookings.platform`,
-      ),
-    )
+    .leftJoin('platformRentals as link', (join) => join.on(LINK_DRIVES_BOOKING))
     .selectAll('bookings')
-    .select(['link.via', ofClient('firstName'), ofClient('lastName')]);
+    .select(['link.via', ofClient('firstName'), ofClient('lastName')])
+    .select([inspectionsOf('checkout').as('checkouts'), inspectionsOf('return').as('returns')]);
 
 export async function namedBooking(scope: Scope, id: string): Promise<NamedBooking> {
   const booking = await namedBookings(scope).where('bookings.id', '=', id).executeTakeFirst();

@@ -7,6 +7,9 @@ import { furtherStatus, runsBackwards } from '../reconcile/three-way';
 export interface Sourced extends BookingValues {
   /** Null when typed. */
   via: Link['via'] | null;
+  /** How many inspections it has of each kind. */
+  checkouts: number;
+  returns: number;
 }
 
 const authority = ({ via }: Sourced) => [null, 'file', 'api'].indexOf(via);
@@ -24,6 +27,8 @@ export function whyNotJoinable(a: Sourced, b: Sourced): string | null {
     return `${platformName(a.platform ?? '')} lists these as two rentals.`;
   if (a.status === 'cancelled' || b.status === 'cancelled') return 'A cancelled booking cannot be joined.';
   if (a.invoiceId && b.invoiceId) return 'Both are invoiced. Void one of the invoices first.';
+  if ((a.checkouts && b.checkouts) || (a.returns && b.returns))
+    return 'Both were inspected, and a booking holds one inspection of each kind. Delete the one that is too many.';
   return null;
 }
 
@@ -62,6 +67,8 @@ const mayBeOnePerson = (a: PersonName, b: PersonName) =>
 /** For two bookings that overlap on one vehicle. Dates alone are not enough: that is what a double booking looks like. */
 export function looksLikeTwins(a: Sourced & PersonName, b: Sourced & PersonName): boolean {
   if (whyNotJoinable(a, b) || (a.via === b.via && a.platform === b.platform)) return false;
+  // A file that was imported under the wrong platform still bears the right ids.
+  if (a.externalId === b.externalId) return true;
   const together = Math.min(a.endAt, b.endAt) - Math.max(a.startAt, b.startAt);
   const longer = Math.max(a.endAt - a.startAt, b.endAt - b.startAt);
   const endsAreClose = Math.abs(a.startAt - b.startAt) < DAY_MS && Math.abs(a.endAt - b.endAt) < DAY_MS;

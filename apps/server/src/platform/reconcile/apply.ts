@@ -6,11 +6,13 @@ import { newClientRow } from '../../clients/rows';
 import { inBatches, readInBatches } from '../../db/batches';
 import type { Write } from '../../db/scope';
 import { vehicleRow } from '../../vehicles/rows';
-import { linkRow, linksByExternalId, saveLink, type Link } from '../links';
-import type { RentalBatch } from '../rental';
-import { ClientMatcher, type ClientChanges } from './client-matcher';
-import { planRental, type Planning, type RentalPlan } from './plan';
-import { loadClientMatcher, loadVehicleMatcher } from './queries';
+import { keepUnbooked, withoutBooking } from '../amounts';
+import { linkRow, linksByExternalId, saveLink } from '../links';
+import type { PlatformRental, RentalBatch } from '../rental';
+import type { ClientChanges } from './client-matcher';
+import { CROWDED_OUT, crowdedOut } from './crowding';
+import { planRental, type Held, type Planning, type RentalPlan } from './plan';
+import { loadClientMatcher, loadVehicleMatcher, type Sought } from './queries';
 import type { VehicleChanges } from './vehicle-matcher';
 
 export interface Applied {
@@ -48,15 +50,22 @@ async function saveClients(tx: Write, source: string, { created, changed, extern
   );
 }
 
-/** Most syncs name nobody new, and are spared the reading of every client. */
-function needsClients({ rentals, people = [] }: RentalBatch, links: ReadonlyMap<string, Link>): boolean {
-  return (
-    people.length > 0 ||
-    rentals.some(({ externalId, person }) => {
-      const link = links.get(externalId);
-      return !link || (person.externalId !== null && person.externalId !== link.last.personId);
-    })
-  );
+/** Most syncs name nobody new, and are spared the search for clients. */
+function clientsSought(
+  { rentals, people = [] }: RentalBatch,
+  held: (rental: PlatformRental) => Held,
+): Sought {
+  const sought: Sought = { people: people.map(({ person }) => person), externalIds: [], clientIds: [] };
+  for (const rental of rentals) {
+    const { link, booking } = held(rental);
+    const { person, erasedClientId } = rental;
+    if (link && (person.externalId === null || person.externalId === link.last.personId)) continue;
+    sought.people.push(person);
+    if (link?.last.personId) sought.externalIds.push(link.last.personId);
+    if (booking) sought.clientIds.push(booking.clientId);
+    if (erasedClientId) sought.clientIds.push(erasedClientId);
+  }
+  return sought;
 }
 
 async function planBatch(
@@ -75,15 +84,17 @@ async function planBatch(
     known.map((link) => link.bookingId),
   );
   const bookings = new Map(rows.map((row) => [row.id, row]));
+  const held = ({ externalId }: PlatformRental): Held => {
+    const link = links.get(externalId);
+    return { link, booking: link && bookings.get(link.bookingId) };
+  };
   const vehicles = await loadVehicleMatcher(tx, platform);
   const connection = await tx.from('platformConnections').select('token').executeTakeFirst();
   const planning: Planning = {
     platform,
     via,
     vehicles,
-    clients: needsClients(batch, links)
-      ? await loadClientMatcher(tx, platform, via === 'file')
-      : new ClientMatcher(),
+    clients: await loadClientMatcher(tx, platform, clientsSought(batch, held)),
     wording: { ...tx.business, plateOf: (id) => vehicles.plateOf(id) },
     defaultVatBp: tx.business.defaultVatBp,
     connected: Boolean(connection?.token),
@@ -91,17 +102,53 @@ async function planBatch(
 
   for (const update of people) planning.clients.update(update);
   const plans = await readInBatches(rentals, async (some) =>
-    some.map((rental) => {
-      const link = links.get(rental.externalId);
-      return planRental(rental, { link, booking: link && bookings.get(link.bookingId) }, planning);
-    }),
+    some.map((rental) => planRental(rental, held(rental), planning)),
   );
   return { planning, plans };
 }
 
+/** Plans again without any rental that does not fit, so that it leaves no client or vehicle behind. */
+async function planWhatFits(tx: Write, batch: RentalBatch) {
+  const planned = await planBatch(tx, batch);
+  const excess = batch.via === 'api' ? await crowdedOut(tx, planned.plans) : new Set<string>();
+  if (excess.size === 0) return { ...planned, skipped: batch.unreadable ?? [] };
+  const rentals = batch.rentals.filter(({ externalId }) => !excess.has(externalId));
+  const leftOut = [...excess].map((externalId) => ({ externalId, reason: CROWDED_OUT }));
+  return {
+    ...(await planBatch(tx, { ...batch, rentals })),
+    skipped: [...(batch.unreadable ?? []), ...leftOut],
+  };
+}
+
+async function saveUnbooked(
+  tx: Write,
+  { platform, rentals, unbooked = [] }: RentalBatch,
+  plans: RentalPlan[],
+) {
+  const deleted = new Set(plans.flatMap(({ outcome }) => (outcome.bookingId ? [] : outcome.externalId)));
+  const kept = await tx
+    .from('unbookedPayments')
+    .select('externalId')
+    .where('platform', '=', platform)
+    .execute();
+  const wasUnbooked = new Set(kept.map(({ externalId }) => externalId));
+  await keepUnbooked(tx, platform, [
+    ...unbooked,
+    // A file, which lists no charges, must not wipe those that the connection read.
+    ...rentals
+      .filter(({ externalId, charges }) => deleted.has(externalId) && charges.length > 0)
+      .map(withoutBooking),
+    ...plans.flatMap(({ newLink }) =>
+      newLink && wasUnbooked.has(newLink.externalId) && newLink.via === 'api'
+        ? { externalId: newLink.externalId, payments: [] }
+        : [],
+    ),
+  ]);
+}
+
 /** Turns a source's rentals into bookings, vehicles and clients, giving way to other requests as it goes. */
 export async function applyRentals(tx: Write, batch: RentalBatch): Promise<Applied> {
-  const { planning, plans } = await planBatch(tx, batch);
+  const { planning, plans, skipped } = await planWhatFits(tx, batch);
   const [vehicles, clients] = [planning.vehicles.changes, planning.clients.changes()];
   const changes = plans.flatMap((plan) => plan.change ?? []);
 
@@ -115,13 +162,14 @@ export async function applyRentals(tx: Write, batch: RentalBatch): Promise<Appli
     );
     for (const { changedLink } of some) if (changedLink) await saveLink(tx, changedLink);
   });
+  await saveUnbooked(tx, batch, plans);
 
   const written = new Set(changes.map(({ after }) => after?.id));
   const inConflict =
     written.size > 0
       ? await tx.from('bookings').select('id').where('conflictsWith', 'is not', null).execute()
       : [];
-  const unreadable = (batch.unreadable ?? []).map((rental): RentalOutcome => ({
+  const unreadable = skipped.map((rental): RentalOutcome => ({
     ...rental,
     outcome: 'skipped',
     bookingId: null,

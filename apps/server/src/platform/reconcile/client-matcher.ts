@@ -49,8 +49,8 @@ export class ClientMatcher {
 
   constructor(
     /** Client ids, by this platform's id for the person and by the `nameHash` of earlier rentals. */
-    private readonly byExternalId = new Map<string, string>(),
-    private readonly byNameHash = new Map<string, string>(),
+    private readonly byExternalId: Map<string, string>,
+    private readonly byNameHash: Map<string, string>,
   ) {}
 
   holderOf(externalId: string | null): KnownClient | undefined {

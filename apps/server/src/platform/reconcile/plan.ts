@@ -20,6 +20,12 @@ export interface Planning extends Pick<RentalBatch, 'platform' | 'via'> {
   connected: boolean;
 }
 
+/** What we hold of a rental, found by platform and external id alone. */
+export interface Held {
+  link?: Link;
+  booking?: BookingRow;
+}
+
 export interface RentalPlan {
   outcome: RentalOutcome;
   change?: BookingChange;
@@ -160,12 +166,7 @@ function planUpdate(rental: PlatformRental, link: Link, ours: BookingRow, planni
   };
 }
 
-/** `link` and `booking` are what we hold of this rental, found by platform and external id alone. */
-export function planRental(
-  rental: PlatformRental,
-  { link, booking }: { link?: Link; booking?: BookingRow },
-  planning: Planning,
-): RentalPlan {
+export function planRental(rental: PlatformRental, { link, booking }: Held, planning: Planning): RentalPlan {
   if (!link) return planNew(rental, planning);
   const leave = (reason: string): RentalPlan => ({
     outcome: {

@@ -2,18 +2,14 @@
 import { fullName } from '@fleet/domain';
 import type { BookingValues } from '../../bookings/tables';
 import type { Dispute } from '../links';
+import { holdersOf } from '../reconcile/queries';
 import { agreeOn, columnsOf, valuesOf } from '../reconcile/three-way';
 import { FIELD_LABELS, showField } from '../reconcile/wording';
 import type { Asked, Body } from './asked';
 
 async function driverOf({ scope, link }: Asked) {
-  const holder = await scope
-    .from('clientExternalIds')
-    .select('recordId')
-    .where('source', '=', link.platform)
-    .where('externalId', '=', link.last.personId)
-    .executeTakeFirst();
-  return holder && scope.find('clients', holder.recordId);
+  const [holderId] = (await holdersOf(scope, link.platform, [link.last.personId ?? ''])).values();
+  return holderId === undefined ? undefined : scope.find('clients', holderId);
 }
 
 export async function disputeAbout(field: Dispute, asked: Asked): Promise<Body | null> {
