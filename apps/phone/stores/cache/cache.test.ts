@@ -6,6 +6,7 @@ import { HELENE } from '../testing/bodies';
 import { Device, OFFLINE, ONLINE, standInForFile } from '../testing/device';
 import { BUILT_IN_RULES, listedRows } from './local-lists';
 import { bookingsRead, listRead, loadNextPage, type Listing } from './questions';
+import { KEPT_ENTRIES } from './trimming';
 
 const server = standInForFile();
 const MARCH = periodOfMonth('2025-03', 'Europe/Paris');
@@ -175,4 +176,33 @@ describe('storage', () => {
     await phone.sync();
     expect((await owner.get('/clients?q=helene')).items).toHaveLength(1);
   });
+});
+
+it('bounds its memory in a long run, keeping what is on show and loading again what it dropped', async () => {
+  const { booking, phone } = await agency();
+  const { source, reads } = phone.workspace;
+  const longAgo = { start: '2020-01-01T10:00:00.000Z', end: '2020-01-02T10:00:00.000Z' };
+  const browse = async () => {
+    source.cache.keep(
+      'bookings',
+      Array.from({ length: 2 * KEPT_ENTRIES }, () => aBooking(longAgo)),
+    );
+    await phone.sync();
+  };
+  const march = bookingsRead(source, MARCH);
+  const hide = reads.show(march);
+  const tomorrows = aBooking({ start: toIso(Date.now() + DAY_MS), end: toIso(Date.now() + 2 * DAY_MS) });
+  source.cache.merge('bookings', [tomorrows]);
+  await browse();
+  expect(phone.tables.bookings.size).toBeLessThanOrEqual(KEPT_ENTRIES);
+  expect([booking, tomorrows].map(({ id }) => phone.tables.bookings.has(id))).toEqual([true, true]);
+  expect(phone.tables.vehicles.has(booking.vehicleId)).toBe(true);
+
+  hide();
+  source.cache.usedAt.set(`bookings ${booking.id}`, 0);
+  await browse();
+  expect(phone.tables.bookings.has(booking.id)).toBe(false);
+  expect(source.cache.state.answers.has(march.key)).toBe(false);
+  reads.show(march);
+  await expect.poll(() => phone.tables.bookings.has(booking.id)).toBe(true);
 });

@@ -73,7 +73,7 @@ export class Cache {
     const { tables, answers } = this.state;
     this.deletedAt.clear();
     for (const kind of Object.keys(tables) as Kind[]) this.evict(kind, [...tables[kind].keys()]);
-    for (const address of answers.keys()) this.forget(address);
+    this.forgetAll([...answers.keys()]);
     this.store.setState({ asOf: null });
   }
 
@@ -81,16 +81,23 @@ export class Cache {
   remember(address: string, answer: unknown, lasting = true): void {
     const key = entryKey('answers', address);
     if (lasting) this.use(key);
+    else this.usedAt.set(key, Date.now());
     if (isSame(this.state.answers.get(address), answer)) return;
     if (lasting) this.onEntry(key, true);
     this.store.setState({ answers: new Map(this.state.answers).set(address, answer) });
   }
 
   forget(address: string): void {
+    this.forgetAll([address]);
+  }
+
+  forgetAll(addresses: readonly string[]): void {
     const answers = new Map(this.state.answers);
-    if (!answers.delete(address)) return;
-    this.onEntry(entryKey('answers', address), true);
-    this.store.setState({ answers });
+    for (const address of addresses) {
+      if (answers.delete(address)) this.onEntry(entryKey('answers', address), true);
+      this.usedAt.delete(entryKey('answers', address));
+    }
+    if (answers.size < this.state.answers.size) this.store.setState({ answers });
   }
 
   private forgetAnswersAbout(id: string): void {

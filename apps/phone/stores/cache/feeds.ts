@@ -4,6 +4,7 @@ import { oneAtATime } from '../timing';
 import { entryKey } from './cache';
 import { pagesOf, recordRead, vehiclesRead, type Source } from './questions';
 import type { Reads } from './reads';
+import { createTrimming } from './trimming';
 
 const CHANGES_PER_PAGE = 1000;
 /** Past this, asking again for what is on show is cheaper than reading every change. */
@@ -30,16 +31,22 @@ export function createCatchUp(source: Source, reads: Reads, businessId: string):
     return { feed, asOf, skipped: false };
   }
 
+  /** Must come before records of these feeds are dropped: it ends every claim to hold a query's whole answer. */
+  async function reloadShown(feeds: readonly FeedName[]) {
+    const isWhole = (address: string) => feeds.some((feed) => address.startsWith(`all /${feed}`));
+    cache.forgetAll([...cache.state.answers.keys()].filter(isWhole));
+    await reads.startOver();
+    // If the network went meanwhile, old rows are better than none; the next poll starts over again.
+    await business.load();
+  }
+
+  const keepWithinBounds = createTrimming(cache, () => reloadShown(['bookings', 'clients']));
+
   /** Reloads what is on show, then drops the rest, which may have missed a change. */
   async function startOver(feeds: readonly FeedName[]) {
     const unverified = feeds.map((feed) => ({ feed, ids: [...cache.state.tables[feed].keys()] }));
     for (const { feed, ids } of unverified) for (const id of ids) cache.usedAt.delete(entryKey(feed, id));
-    for (const address of cache.state.answers.keys()) {
-      if (feeds.some((feed) => address.startsWith(`all /${feed}`))) cache.forget(address);
-    }
-    await reads.startOver();
-    // If the network went meanwhile, old rows are better than none; the next poll starts over again.
-    await business.load();
+    await reloadShown(feeds);
     for (const { feed, ids } of unverified) {
       cache.evict(
         feed,
@@ -54,7 +61,7 @@ export function createCatchUp(source: Source, reads: Reads, businessId: string):
     cache.store.setState({ asOf });
   }
 
-  return oneAtATime(async () => {
+  async function catchUp() {
     const since = cache.state.asOf;
     if (!since) return begin();
 
@@ -72,5 +79,10 @@ export function createCatchUp(source: Source, reads: Reads, businessId: string):
     if (skipped.length) await startOver(skipped);
     else void reads.refreshShown();
     cache.store.setState({ asOf: bookings.asOf });
+  }
+
+  return oneAtATime(async () => {
+    await catchUp();
+    await keepWithinBounds();
   });
 }
