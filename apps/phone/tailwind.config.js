@@ -7,6 +7,8 @@ module.exports = {
   content: { relative: true, files: ['./App.tsx', './{components,navigation,screens,theme}/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise a browser sets some fifty variables on every element.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     extend: {
       colors: palette,

@@ -37,7 +37,7 @@ export function RootNavigator() {
         >
           {isMember(access) && <Stack.Screen name="Tabs" component={TabNavigator} />}
           {pagesFor[access].map(({ name, screen }) => (
-            <Stack.Screen key={name} name={name} component={screen} />
+            <Stack.Screen key={name} name={name} getComponent={screen} />
           ))}
         </Stack.Navigator>
         <ReminderNotifications />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AccountMenu } from '@/components/account/AccountMenu';
+import { Deferred } from '@/components/kit/Deferred';
 import { Icon } from '@/components/kit/Icon';
 import { TabHeader } from '@/components/kit/TabHeader';
 import { Bell } from '@/components/platform/inbox/Bell';
@@ -21,7 +22,11 @@ export function TabNavigator() {
   useAutoSync();
   return (
     <Tabs.Navigator
-      screenLayout={({ children }) => <ScreenBoundary inTab>{children}</ScreenBoundary>}
+      screenLayout={({ children }) => (
+        <ScreenBoundary inTab>
+          <Deferred>{children}</Deferred>
+        </ScreenBoundary>
+      )}
       screenOptions={{
         tabBarActiveTintColor: palette.primary,
         tabBarInactiveTintColor: palette.muted,
@@ -41,7 +46,7 @@ export function TabNavigator() {
         <Tabs.Screen
           key={name}
           name={name}
-          component={screen}
+          getComponent={screen}
           options={{
             tabBarAccessibilityLabel: name,
             tabBarIcon: ({ focused, color }) => (

@@ -18,7 +18,7 @@ export type Access = 'signedOut' | 'noBusiness' | Role;
 const withScreens = <Entry extends PageEntry>(entries: Record<string, Entry>) =>
   Object.entries(entries).flatMap(([name, entry]) =>
     // Each subject's file has checked its screens against their own params.
-    entry.screen ? [{ ...entry, name, screen: entry.screen as ComponentType }] : [],
+    entry.screen ? [{ ...entry, name, screen: entry.screen as () => ComponentType }] : [],
   );
 
 export const tabs = withScreens({

@@ -8,13 +8,14 @@ export interface PageEntry {
   /** The link, without `/app/`. Params that it does not name go in the query, and all arrive as text. */
   path: string;
   ownerOnly?: boolean;
+  /** A function, so that a screen's code does not run until it is opened. */
   screen?: unknown;
 }
 
 /** The pages of one subject. A page is in the app once it has a `screen`. */
 export type Pages<Params extends ParamListBase> = {
   [Name in keyof Params]: PageEntry & {
-    screen?: ComponentType<{
+    screen?: () => ComponentType<{
       route: RouteProp<Params, Name>;
       navigation: NativeStackNavigationProp<RootParams, Name & keyof RootParams>;
     }>;
@@ -27,5 +28,5 @@ export interface Tab {
   activeIcon: IconName;
   /** Whether its header spans a wide screen. */
   wide?: boolean;
-  screen?: ComponentType;
+  screen?: () => ComponentType;
 }

@@ -20,5 +20,12 @@ select {
  */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+}
+
+/* Slower, since it restyles everything on the covered page. */
+@supports not (content-visibility: hidden) {
+  [aria-hidden='true'][style*='display: none'] {
+    visibility: hidden;
+  }
 }

@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '@/assets/mark.png';
+import { KeyboardAwareScrollView } from '../kit/keyboard';
 import { Text } from '../kit/Text';
 import { ServerSetting } from './ServerSetting';
 

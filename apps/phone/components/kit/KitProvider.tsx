@@ -1,12 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { palette } from '@/theme/palette';
 import { paperTheme } from '@/theme/paper-theme';
 import { DialogsProvider } from './DialogsProvider';
+import { KeyboardProvider } from './keyboard';
 
 /** Everything that the kit's components expect above them. */
 export function KitProvider({ children }: { children: ReactNode }) {

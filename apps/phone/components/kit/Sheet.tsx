@@ -1,6 +1,5 @@
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { Modal, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DialogsProvider } from './DialogsProvider';
 import { DISCARD_QUESTION } from './discard-question';
@@ -8,6 +7,7 @@ import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useDialogs } from './useDialogs';
+import { KeyboardAvoidingView } from './keyboard';
 
 interface Props {
   visible: boolean;

@@ -12,9 +12,9 @@ export type AuthParams = {
 };
 
 export const authPages: Pages<AuthParams> = {
-  SignIn: { path: 'sign-in', screen: SignInScreen },
-  SignUp: { path: 'sign-up', screen: SignUpScreen },
-  Reset: { path: 'reset', screen: ResetScreen },
+  SignIn: { path: 'sign-in', screen: () => SignInScreen },
+  SignUp: { path: 'sign-up', screen: () => SignUpScreen },
+  Reset: { path: 'reset', screen: () => ResetScreen },
 };
 
 export type SetupParams = {
@@ -23,6 +23,6 @@ export type SetupParams = {
 };
 
 export const setupPages: Pages<SetupParams> = {
-  BusinessSetup: { path: 'setup', screen: BusinessSetupScreen },
-  JoinBusiness: { path: 'join', screen: JoinBusinessScreen },
+  BusinessSetup: { path: 'setup', screen: () => BusinessSetupScreen },
+  JoinBusiness: { path: 'join', screen: () => JoinBusinessScreen },
 };

@@ -10,8 +10,8 @@ export type BookingParams = {
 };
 
 export const bookingPages: Pages<BookingParams> = {
-  Booking: { path: 'bookings/:id', screen: BookingScreen },
-  BookingForm: { path: 'booking-form', screen: BookingFormScreen },
+  Booking: { path: 'bookings/:id', screen: () => BookingScreen },
+  BookingForm: { path: 'booking-form', screen: () => BookingFormScreen },
 };
 
 export const calendarTab: Tab = {
@@ -19,5 +19,5 @@ export const calendarTab: Tab = {
   icon: 'calendar-outline',
   activeIcon: 'calendar',
   wide: true,
-  screen: CalendarScreen,
+  screen: () => CalendarScreen,
 };

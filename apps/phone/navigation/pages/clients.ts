@@ -23,20 +23,20 @@ export type ClientParams = {
 };
 
 export const clientPages: Pages<ClientParams> = {
-  Client: { path: 'clients/:id', screen: ClientScreen },
-  ClientTotal: { path: 'clients/:id/totals/:total', screen: ClientTotalScreen },
-  ClientMore: { path: 'clients/:id/more', screen: ClientMoreScreen },
-  ClientStatement: { path: 'clients/:id/statement', screen: ClientStatementScreen },
-  ClientMerge: { path: 'clients/:id/merge', screen: ClientMergeScreen },
-  DoNotRent: { path: 'clients/:id/do-not-rent', screen: DoNotRentScreen },
-  ClientForm: { path: 'client-form', screen: ClientFormScreen },
-  ClientDuplicates: { path: 'client-duplicates', screen: ClientDuplicatesScreen },
-  ClientImport: { path: 'client-import', screen: ClientImportScreen },
+  Client: { path: 'clients/:id', screen: () => ClientScreen },
+  ClientTotal: { path: 'clients/:id/totals/:total', screen: () => ClientTotalScreen },
+  ClientMore: { path: 'clients/:id/more', screen: () => ClientMoreScreen },
+  ClientStatement: { path: 'clients/:id/statement', screen: () => ClientStatementScreen },
+  ClientMerge: { path: 'clients/:id/merge', screen: () => ClientMergeScreen },
+  DoNotRent: { path: 'clients/:id/do-not-rent', screen: () => DoNotRentScreen },
+  ClientForm: { path: 'client-form', screen: () => ClientFormScreen },
+  ClientDuplicates: { path: 'client-duplicates', screen: () => ClientDuplicatesScreen },
+  ClientImport: { path: 'client-import', screen: () => ClientImportScreen },
 };
 
 export const clientsTab: Tab = {
   path: 'clients',
-  screen: ClientsScreen,
+  screen: () => ClientsScreen,
   icon: 'people-outline',
   activeIcon: 'people',
 };

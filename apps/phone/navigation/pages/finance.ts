@@ -11,14 +11,14 @@ export type FinanceParams = {
 };
 
 export const financePages: Pages<FinanceParams> = {
-  FinanceConflicts: { path: 'finance/:month/conflicts', screen: FinanceConflictsScreen },
-  Invoices: { path: 'invoices', screen: InvoicesScreen },
-  Invoice: { path: 'invoices/:id', screen: InvoiceScreen },
+  FinanceConflicts: { path: 'finance/:month/conflicts', screen: () => FinanceConflictsScreen },
+  Invoices: { path: 'invoices', screen: () => InvoicesScreen },
+  Invoice: { path: 'invoices/:id', screen: () => InvoiceScreen },
 };
 
 export const financeTab: Tab = {
   path: 'finance',
-  screen: FinanceScreen,
+  screen: () => FinanceScreen,
   icon: 'stats-chart-outline',
   activeIcon: 'stats-chart',
 };

@@ -6,5 +6,5 @@ export type InspectionParams = {
 };
 
 export const inspectionPages: Pages<InspectionParams> = {
-  Inspection: { path: 'bookings/:bookingId/inspection/:kind', screen: InspectionScreen },
+  Inspection: { path: 'bookings/:bookingId/inspection/:kind', screen: () => InspectionScreen },
 };

@@ -26,15 +26,15 @@ export type PlatformParams = {
 };
 
 export const platformPages: Pages<PlatformParams> = {
-  Platform: { path: 'platform', ownerOnly: true, screen: PlatformScreen },
-  PlatformToken: { path: 'platform/token', ownerOnly: true, screen: PlatformTokenScreen },
-  PlatformHistory: { path: 'platform/history', ownerOnly: true, screen: PlatformHistoryScreen },
-  PlatformWebhook: { path: 'platform/webhook', ownerOnly: true, screen: PlatformWebhookScreen },
-  SyncRuns: { path: 'platform/log', ownerOnly: true, screen: SyncRunsScreen },
-  SyncRun: { path: 'platform/log/:id', ownerOnly: true, screen: SyncRunScreen },
-  RentalImport: { path: 'platform/file', ownerOnly: true, screen: RentalImportScreen },
-  Inbox: { path: 'inbox', screen: InboxScreen },
-  LikelyTwins: { path: 'inbox/twins', screen: LikelyTwinsScreen },
-  VehicleJoin: { path: 'vehicles/:id/join', screen: VehicleJoinScreen },
-  Conflict: { path: 'bookings/:bookingId/conflict', screen: ConflictScreen },
+  Platform: { path: 'platform', ownerOnly: true, screen: () => PlatformScreen },
+  PlatformToken: { path: 'platform/token', ownerOnly: true, screen: () => PlatformTokenScreen },
+  PlatformHistory: { path: 'platform/history', ownerOnly: true, screen: () => PlatformHistoryScreen },
+  PlatformWebhook: { path: 'platform/webhook', ownerOnly: true, screen: () => PlatformWebhookScreen },
+  SyncRuns: { path: 'platform/log', ownerOnly: true, screen: () => SyncRunsScreen },
+  SyncRun: { path: 'platform/log/:id', ownerOnly: true, screen: () => SyncRunScreen },
+  RentalImport: { path: 'platform/file', ownerOnly: true, screen: () => RentalImportScreen },
+  Inbox: { path: 'inbox', screen: () => InboxScreen },
+  LikelyTwins: { path: 'inbox/twins', screen: () => LikelyTwinsScreen },
+  VehicleJoin: { path: 'vehicles/:id/join', screen: () => VehicleJoinScreen },
+  Conflict: { path: 'bookings/:bookingId/conflict', screen: () => ConflictScreen },
 };

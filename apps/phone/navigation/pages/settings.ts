@@ -7,12 +7,12 @@ export type SettingsParams = {
 };
 
 export const settingsPages: Pages<SettingsParams> = {
-  BusinessProfile: { path: 'business', screen: BusinessProfileScreen },
+  BusinessProfile: { path: 'business', screen: () => BusinessProfileScreen },
 };
 
 export const settingsTab: Tab = {
   path: 'settings',
-  screen: SettingsScreen,
+  screen: () => SettingsScreen,
   icon: 'settings-outline',
   activeIcon: 'settings',
 };

@@ -8,7 +8,7 @@ export type SyncParams = {
 };
 
 export const syncPages: Pages<SyncParams> = {
-  NotSaved: { path: 'not-saved', screen: NotSavedScreen },
+  NotSaved: { path: 'not-saved', screen: () => NotSavedScreen },
 };
 
 /** Shown under the header of whichever screen is in front. */

@@ -6,5 +6,5 @@ export type TeamParams = {
 };
 
 export const teamPages: Pages<TeamParams> = {
-  Team: { path: 'team', ownerOnly: true, screen: TeamScreen },
+  Team: { path: 'team', ownerOnly: true, screen: () => TeamScreen },
 };

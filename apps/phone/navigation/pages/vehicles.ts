@@ -9,13 +9,13 @@ export type VehicleParams = {
 };
 
 export const vehiclePages: Pages<VehicleParams> = {
-  Vehicle: { path: 'vehicles/:id', screen: VehicleScreen },
-  VehicleForm: { path: 'vehicle-form', screen: VehicleFormScreen },
+  Vehicle: { path: 'vehicles/:id', screen: () => VehicleScreen },
+  VehicleForm: { path: 'vehicle-form', screen: () => VehicleFormScreen },
 };
 
 export const vehiclesTab: Tab = {
   path: 'vehicles',
-  screen: VehiclesScreen,
+  screen: () => VehiclesScreen,
   icon: 'car-sport-outline',
   activeIcon: 'car-sport',
 };

@@ -2,7 +2,6 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../Button';
 import { DISCARD_QUESTION } from '../discard-question';
@@ -12,6 +11,7 @@ import type { PageHeaderProps } from '../PageHeader';
 import { useDialogs } from '../useDialogs';
 import { FormError } from './FormError';
 import { useSubmit, type Form } from './useSubmit';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '../keyboard';
 
 interface Props<Input extends FieldValues, Output> extends PageHeaderProps {
   form: Form<Input, Output>;
