@@ -48,6 +48,7 @@ test('acceptance check 4: a booking made on one device appears on the other at i
   const today = (await page.getByLabel(/^Today, /).boundingBox())!;
   const row = (await button(page, 'Book AB-123-CD').boundingBox())!;
   await page.mouse.click(today.x + today.width / 2, row.y + row.height / 2);
+  await page.waitForURL(/day=/);
   // Late in the evening the suggested start is tomorrow's first hour.
   await fill(page, { Start: `${new URL(page.url()).searchParams.get('day')}T09:00` });
   await button(page, /^Client: /).click();

@@ -1,5 +1,5 @@
 import { searchClients, type Client, type ClientSearch } from '@fleet/domain';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useBusiness } from './useBusiness';
 import { useHeldClients } from './useHeldClients';
 import { usePagedList, type LocalRules } from './usePagedList';
@@ -17,7 +17,7 @@ function rulesOf(matches: readonly Client[]): LocalRules<Client> {
 export function useClientSearch({ q: typed = '', filter, sort }: ClientSearch) {
   const { timeZone } = useBusiness();
   const held = useHeldClients();
-  const q = useDeferredValue(typed.trim());
+  const q = typed.trim();
   const asked = useSettled(q, TYPING_PAUSE_MS);
 
   const matches = useMemo(

@@ -94,7 +94,6 @@ const Grid = memo(function Grid({ span, vehicles, byVehicle, loading, onStep, on
 });
 
 /** A new period is drawn after the title has changed, so that a tap is answered at once. */
-export function CalendarGrid({ span, vehicles, byVehicle, loading, onStep, onRefresh }: Props) {
-  const changing = useMemo(() => ({ span, onStep, onRefresh }), [span, onStep, onRefresh]);
-  return <Grid {...useDeferredValue(changing)} vehicles={vehicles} byVehicle={byVehicle} loading={loading} />;
+export function CalendarGrid(props: Props) {
+  return <Grid {...useDeferredValue(props)} />;
 }

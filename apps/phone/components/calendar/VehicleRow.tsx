@@ -1,6 +1,7 @@
 import type { Booking, Vehicle } from '@fleet/domain';
 import { memo, useRef, useState } from 'react';
 import { Animated, Pressable, StyleSheet, Text, View, type GestureResponderEvent } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { palette } from '@/theme/palette';
 import { layOutBars } from './bars';
 import { BookingBar } from './BookingBar';
@@ -54,7 +55,7 @@ interface Props {
   context: GridContext;
 }
 
-export const VehicleRow = memo(function VehicleRow({ vehicle, bookings = [], context }: Props) {
+function Row({ vehicle, bookings = [], context }: Props) {
   const { span, now, plateWidth, slide, openVehicle } = context;
   const { bars, lanes } = layOutBars(bookings, span, now);
   const offTheRoad = OFF_THE_ROAD[vehicle.status];
@@ -88,4 +89,10 @@ export const VehicleRow = memo(function VehicleRow({ vehicle, bookings = [], con
       </View>
     </View>
   );
-});
+}
+
+// Any change to any booking gives every vehicle a new array, mostly of the same bookings.
+export const VehicleRow = memo(
+  Row,
+  (a, b) => a.vehicle === b.vehicle && a.context === b.context && shallow(a.bookings, b.bookings),
+);

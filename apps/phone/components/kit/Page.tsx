@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Deferred } from './Deferred';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { Screen, type ScreenProps } from './Screen';
 
@@ -9,7 +10,9 @@ export function Page({ title, caption, count, actions, ...body }: PageHeaderProp
   return (
     <View className="flex-1 bg-page" style={{ paddingBottom: bottom }}>
       <PageHeader title={title} caption={caption} count={count} actions={actions} wide={body.wide} />
-      <Screen {...body} />
+      <Deferred>
+        <Screen {...body} />
+      </Deferred>
     </View>
   );
 }

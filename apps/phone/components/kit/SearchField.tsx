@@ -1,4 +1,5 @@
 import { field } from '@fleet/domain';
+import { startTransition, useOptimistic } from 'react';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
@@ -11,23 +12,28 @@ interface Props {
 }
 
 export function SearchField({ label, value, onChange, placeholder = label, autoFocus }: Props) {
+  // A letter shows at once, and whatever depends on it is drawn after.
+  const [typed, setTyped] = useOptimistic(value);
+  const type = (text: string) =>
+    startTransition(() => {
+      setTyped(text);
+      onChange(text);
+    });
   return (
     <Input
       role="searchbox"
       aria-label={label}
       icon="search"
       placeholder={placeholder}
-      value={value}
-      onChangeText={onChange}
+      value={typed}
+      onChangeText={type}
       autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={field.TEXT_LIMITS.name}
       trailing={
-        value !== '' && (
-          <IconButton plain icon="close-circle" label="Clear search" onPress={() => onChange('')} />
-        )
+        typed !== '' && <IconButton plain icon="close-circle" label="Clear search" onPress={() => type('')} />
       }
     />
   );
