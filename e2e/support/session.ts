@@ -11,5 +11,5 @@ export async function storeSession(page: Page, caller: Caller): Promise<void> {
     'fleet.session': JSON.stringify({ server: caller.url, account, business }),
   };
   await page.goto(`${caller.url}/health`);
-  await page.evaluate((values) => Object.assign(localStorage, values), stored);
+  await page.evaluate(`void Object.assign(localStorage, ${JSON.stringify(stored)})`);
 }
