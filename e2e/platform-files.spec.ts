@@ -22,7 +22,7 @@ test('a file is mapped, questioned and previewed before anything is saved', asyn
 
   await expect(text(page, /“soon” is not a date/)).toBeVisible();
   await expect(radio(page, 'Include VAT')).toBeChecked();
-  await expect(radio(page, 'Another')).toBeChecked();
+  await expect(button(page, 'Choose the platform first')).toBeDisabled();
   await expectAccessible(page);
   for (const choice of ['Exclude VAT', 'Getaround']) {
     await radio(page, choice).click();
@@ -52,6 +52,7 @@ test('another currency is refused by name, and the same file twice changes nothi
 
   await choose(page, rows('100,00 €'));
   await expect(radio(page, 'Exclude VAT')).toBeChecked();
+  await radio(page, 'Another').click();
   await button(page, 'Import 1 rental').click();
   await expect(button(page, /Rental L-1/)).toBeVisible();
 

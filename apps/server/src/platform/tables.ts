@@ -45,7 +45,7 @@ export interface RunRow extends Scoped {
 }
 
 /** A run's outcomes, a few hundred to a row. */
-export interface OutcomeRow extends Scoped {
+interface OutcomeRow extends Scoped {
   runId: string;
   /** Of its first outcome. */
   position: number;

@@ -30,7 +30,7 @@ export const syncProgressSchema = z.object({
 });
 export type SyncProgress = z.infer<typeof syncProgressSchema>;
 
-export const PLATFORM_WARNINGS = ['token_refused', 'no_recent_sync'] as const;
+const PLATFORM_WARNINGS = ['token_refused', 'no_recent_sync'] as const;
 
 /** What every member may know about the connection. */
 export const platformStatusSchema = z.object({

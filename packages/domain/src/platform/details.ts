@@ -3,10 +3,10 @@ import { bookingSchema } from '../schemas/bookings';
 import { id, instant } from '../schemas/fields';
 import { vehicleSchema } from '../schemas/vehicles';
 
-export const VEHICLE_MATCHES = ['externalId', 'plate', 'created'] as const;
+const VEHICLE_MATCHES = ['externalId', 'plate', 'created'] as const;
 export type VehicleMatch = (typeof VEHICLE_MATCHES)[number];
 
-export const CLIENT_MATCHES = ['externalId', 'licence', 'phone', 'email', 'name', 'created'] as const;
+const CLIENT_MATCHES = ['externalId', 'licence', 'phone', 'email', 'name', 'created'] as const;
 export type ClientMatch = (typeof CLIENT_MATCHES)[number];
 
 /** What the platform says about a booking. */

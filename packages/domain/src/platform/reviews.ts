@@ -16,14 +16,14 @@ export const REVIEW_KINDS = [
 ] as const;
 export type ReviewKind = (typeof REVIEW_KINDS)[number];
 
-export const reviewOptionSchema = z.object({
+const reviewOptionSchema = z.object({
   choice: z.string(),
   label: z.string(),
   tone: z.enum(['primary', 'neutral', 'danger']),
 });
 export type ReviewOption = z.infer<typeof reviewOptionSchema>;
 
-export const reviewSchema = z.object({
+const reviewSchema = z.object({
   id: z.string(),
   kind: z.enum(REVIEW_KINDS),
   title: z.string(),

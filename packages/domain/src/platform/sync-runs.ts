@@ -3,14 +3,14 @@ import { id, instant, oneOf, queryFlag, recordFields } from '../schemas/fields';
 import { pageQuery } from '../schemas/lists';
 import { syncProgressSchema } from './connection';
 
-export const SYNC_TRIGGERS = ['manual', 'schedule', 'webhook', 'history', 'file'] as const;
+const SYNC_TRIGGERS = ['manual', 'schedule', 'webhook', 'history', 'file'] as const;
 export type SyncTrigger = (typeof SYNC_TRIGGERS)[number];
 
 /** In the order that a run lists them. */
 export const RENTAL_OUTCOMES = ['skipped', 'updated', 'imported', 'unchanged'] as const;
 
 /** One field of a booking, with its values ready to show. */
-export const fieldChangeSchema = z.object({
+const fieldChangeSchema = z.object({
   field: z.enum(['period', 'vehicle', 'client', 'price', 'status', 'startMileage', 'endMileage', 'payout']),
   label: z.string(),
   before: z.string().nullable(),

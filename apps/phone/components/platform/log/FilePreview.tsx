@@ -37,13 +37,13 @@ export function FilePreview({ preview, file }: { preview: RentalImport; file: Ta
       <Card>
         <FieldFrame
           label="The file is from"
-          hint="Check this. It is how a later sync or file recognises these rentals and does not double them."
+          hint={`${preview.sourceKnown ? '' : 'The file does not say, so choose. '}This is how a later sync or file recognises these rentals and does not double them.`}
         >
           <ChipRow
             wrap
             label="Platform"
             options={SOURCES}
-            value={preview.source}
+            value={preview.sourceKnown ? preview.source : null}
             onChange={(source) => answer({ source })}
           />
         </FieldFrame>

@@ -14,6 +14,8 @@ export function RentalImportScreen({ navigation }: PageProps<'RentalImport'>) {
   const preview = step.name === 'preview' ? step.answer : null;
   const runId = step.name === 'done' ? step.answer.id : null;
   const changes = preview ? preview.imported + preview.updated : 0;
+  const unanswered = preview?.sourceKnown ? null : 'Choose the platform first';
+  const obstacle = changes === 0 ? 'Nothing new to import' : unanswered;
 
   useEffect(() => {
     if (runId) navigation.replace('SyncRun', { id: runId });
@@ -25,10 +27,10 @@ export function RentalImportScreen({ navigation }: PageProps<'RentalImport'>) {
       footer={
         preview && (
           <Button
-            label={changes > 0 ? `Import ${counted(changes, 'rental')}` : 'Nothing new to import'}
+            label={obstacle ?? `Import ${counted(changes, 'rental')}`}
             icon="download-outline"
             busy={file.busy}
-            disabled={changes === 0}
+            disabled={obstacle !== null}
             onPress={file.commit}
           />
         )

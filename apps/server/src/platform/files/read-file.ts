@@ -19,7 +19,7 @@ import { rowToRental, type FileContext } from './row-to-rental';
 /** A file is applied in one transaction, during which the business's other writes wait. */
 const MOST_RENTALS = 50_000;
 
-export interface RentalFile {
+interface RentalFile {
   batch: RentalBatch;
   /** How it was read, for the preview. */
   reading: Pick<RentalImport, 'source' | 'sourceKnown' | 'pricesIncludeVat' | 'vatBasisFrom' | 'layout'>;

@@ -27,7 +27,7 @@ export interface Reply {
   next: string | null;
 }
 
-export interface ClientOptions {
+interface ClientOptions {
   baseUrl: string;
   token: string;
   pace: Pace;
@@ -44,7 +44,7 @@ const LONGEST_PAUSE_MS = 10 * MINUTE_MS;
 const MOST_REPLY_BYTES = 2_000_000;
 
 const TRY_LATER = 'Nothing was changed. Try again in a few minutes.';
-export const TOKEN_REFUSED =
+const TOKEN_REFUSED =
   'Getaround refused the token. Ask your Getaround account manager for a new one, and enter it under Platform connection.';
 export const THROTTLED = `Getaround is limiting our requests. ${TRY_LATER}`;
 export const NOT_UNDERSTOOD = `Getaround’s answer could not be understood. ${TRY_LATER}`;

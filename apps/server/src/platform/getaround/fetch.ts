@@ -7,7 +7,7 @@ import { sharedPace } from './pace';
 import { takeReply } from './take-reply';
 import { nextTask, noteFailure, STAGE } from './tasks';
 
-export interface Fetching {
+interface Fetching {
   token: string;
   /** Ends the fetch early, which is not a failure. */
   signal: AbortSignal;

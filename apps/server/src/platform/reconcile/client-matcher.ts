@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { fullName, isFullName, nameKey, namesAgree, PersonIndex, type ClientMatch } from '@fleet/domain';
 import { UNNAMED_PERSON, type PersonUpdate, type PlatformPerson, type PlatformRental } from '../rental';
 
-export interface KnownClient extends PlatformPerson {
+interface KnownClient extends PlatformPerson {
   id: string;
   erased: boolean;
   doNotRent: boolean;

@@ -10,7 +10,7 @@ export interface Side {
   clientId: string;
 }
 
-export const DISPUTED_COLUMNS = {
+const DISPUTED_COLUMNS = {
   period: ['startAt', 'endAt'],
   vehicle: ['vehicleId'],
   client: ['clientId'],

@@ -6,7 +6,7 @@ import type { PlatformCar } from '../rental';
 /** The source under which a plate keeps leading to its vehicle after it is corrected or joined away. */
 export const FORMER_PLATE = '(former plate)';
 
-export interface KnownVehicle {
+interface KnownVehicle {
   id: string;
   plate: string;
   externalId: string | null;

@@ -17,7 +17,7 @@ export interface Choice extends ReviewOption {
   carryOut: (tx: Write) => Promise<Partial<ReviewResolved> | undefined>;
 }
 
-export type Words = Pick<Review, 'title' | 'explanation' | 'dispute'>;
+type Words = Pick<Review, 'title' | 'explanation' | 'dispute'>;
 
 /** Something that waits for a person. Each is worked out from current data, so it leaves when its cause does. */
 export interface Matter extends Pick<

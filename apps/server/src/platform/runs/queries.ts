@@ -35,7 +35,7 @@ export async function liveRun(scope: Scope): Promise<RunRow | undefined> {
   return run && isAlive(run) ? run : undefined;
 }
 
-export const presentRun = (row: RunRow): SyncRunSummary => ({
+const presentRun = (row: RunRow): SyncRunSummary => ({
   id: row.id,
   businessId: row.businessId,
   at: toIso(row.at),

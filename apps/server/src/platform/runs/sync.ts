@@ -24,7 +24,7 @@ const RETRY_MS = { soonest: MINUTE_MS, latest: 15 * MINUTE_MS };
 export const searchesFresh = ({ cause }: Pick<RunRow, 'cause'>): boolean =>
   cause === 'manual' || cause === 'schedule';
 
-export const isScheduleDue = (connection: Connection, everyMin: number, now: number): boolean =>
+const isScheduleDue = (connection: Connection, everyMin: number, now: number): boolean =>
   everyMin > 0 && connection.autoSync === 1 && connection.lastSearchAt + everyMin * MINUTE_MS <= now;
 
 /** Opens the run that is called for, if any: "Sync now" first, then events, the schedule, and history. */
