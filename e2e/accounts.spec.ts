@@ -21,6 +21,7 @@ test('check 1, empty start: sign-up and business setup lead to the first-vehicle
   await button(page, 'Sign up').click();
 
   await expect(field(page, 'Time zone')).toHaveValue('Europe/Paris');
+  await expect(field(page, 'Country')).toHaveValue('FR');
   await fill(page, { 'Business name': 'Riviera Cars', 'VAT rate': '120' });
   await button(page, 'Create business').click();
   await expect(text(page, 'Enter a rate from 0 to 100.')).toBeVisible();
@@ -62,8 +63,13 @@ test("the reset mail's link sets a new password, and the old one stops working",
   await page.goto('sign-in');
   await fill(page, { 'E-mail': OWNER['E-mail'] });
   await button(page, 'Forgot password?').click();
+  await expectAccessible(page);
   await button(page, 'Send reset link').click();
   await expect(text(page, /a message is on its way/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, /Change$/).click();
+  await expect(field(page, 'Server address')).toBeVisible();
+  await expectAccessible(page);
 
   await page.goto(linkInLastMail(server));
   await fill(page, { 'New password': 'a brand new phrase' });
@@ -94,6 +100,7 @@ test('someone who signed up first can still join with a code', async ({ page, op
   await open('', newcomer);
   await button(page, /Joining a team/).click();
   await fill(page, { 'Invitation code': inviteCode });
+  await expectAccessible(page);
   await button(page, 'Join').click();
   await expect(text(page, 'Azur Location')).toBeVisible();
 });
@@ -113,8 +120,19 @@ test('signing out warns of work that has not been sent', async ({ page, open, se
 test('the owner edits the business, then deletes it with the password', async ({ page, open, owner }) => {
   await open('business');
   await fill(page, { 'Business name': 'Riviera Cars' });
+  await field(page, 'Country').selectOption({ label: 'United States' });
+  await button(page, 'Save').click();
+  await expect(text(page, 'Choose one.')).toBeVisible();
+  await expectAccessible(page);
+  await field(page, 'Time zone').selectOption({ label: 'America/New York' });
+  await field(page, 'Currency').selectOption({ label: 'USD · US Dollar' });
   await button(page, 'Save').click();
   await expect(text(page, 'Riviera Cars')).toBeVisible();
+  expect(await owner.get(`/businesses/${owner.businessId}`)).toMatchObject({
+    country: 'US',
+    timeZone: 'America/New_York',
+    currency: 'USD',
+  });
 
   await page.goto('business');
   await button(page, 'Delete business').click();

@@ -22,6 +22,9 @@ test('check 11, staff role: Settings hides Team and Platform connection, and wri
   await expect(button(page, /Team/)).toBeHidden();
   await expect(button(page, /Platform connection/)).toBeHidden();
   await expectAccessible(page);
+  await button(page, /Business profile/).click();
+  await expect(text(page, 'France')).toBeVisible();
+  await expectAccessible(page);
 
   for (const link of ['team', 'platform']) {
     await page.goto(link);

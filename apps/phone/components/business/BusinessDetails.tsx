@@ -2,6 +2,7 @@ import type { Business } from '@fleet/domain';
 import { Card } from '../kit/Card';
 import { DetailRow } from '../kit/DetailRow';
 import { Section } from '../kit/Section';
+import { countryName, zoneName } from './regions';
 
 export function BusinessDetails({ business }: { business: Business }) {
   return (
@@ -19,8 +20,8 @@ export function BusinessDetails({ business }: { business: Business }) {
         <DetailRow label="Footer" value={business.invoiceFooter} />
       </Section>
       <Section icon="globe-outline" title="Region">
-        <DetailRow label="Time zone" value={business.timeZone} />
-        <DetailRow label="Country" value={business.country} />
+        <DetailRow label="Time zone" value={zoneName(business.timeZone)} />
+        <DetailRow label="Country" value={countryName(business.country)} />
       </Section>
     </Card>
   );

@@ -1,6 +1,7 @@
 import { BUSINESS_DEFAULTS, businessFields } from '@fleet/domain';
 import { useState } from 'react';
 import { BusinessFields } from '@/components/business/BusinessFields';
+import { placedByZone } from '@/components/business/regions';
 import { FormScreen } from '@/components/kit/form/FormScreen';
 import { useZodForm } from '@/components/kit/form/useZodForm';
 import { IconButton } from '@/components/kit/IconButton';
@@ -16,7 +17,7 @@ const BLANK = { ...BUSINESS_DEFAULTS, name: '', legalId: '', address: '', invoic
 export function BusinessSetupScreen({ navigation }: PageProps<'BusinessSetup'>) {
   const { account, createBusiness, signOut } = useSession();
   const { attempt } = useDialogs();
-  const [region] = useState(deviceRegion);
+  const [region] = useState(() => placedByZone(deviceRegion()));
   const form = useZodForm(businessFields, { ...BLANK, ...region });
   return (
     <FormScreen
@@ -35,7 +36,7 @@ export function BusinessSetupScreen({ navigation }: PageProps<'BusinessSetup'>) 
           onPress={() => navigation.navigate('JoinBusiness')}
         />
       </SettingsGroup>
-      <BusinessFields control={form.control} />
+      <BusinessFields form={form} />
     </FormScreen>
   );
 }

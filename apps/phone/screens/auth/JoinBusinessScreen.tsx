@@ -6,11 +6,12 @@ import { useZodForm } from '@/components/kit/form/useZodForm';
 import { useSession } from '@/hooks/useSession';
 
 export function JoinBusinessScreen() {
-  const { join } = useSession();
+  const { account, join } = useSession();
   const form = useZodForm(joinSchema, { inviteCode: '' });
   return (
     <FormScreen
       title="Join a team"
+      caption={account?.email}
       form={form}
       onSubmit={({ inviteCode }) => join(inviteCode)}
       submitLabel="Join"

@@ -37,7 +37,7 @@ export function ResetScreen({ route: { params }, navigation }: PageProps<'Reset'
       {hasCode && sentTo ? (
         <Notice
           kind="success"
-          message={`If ${sentTo} has an account, a message is on its way. Open its link, or enter its code here.`}
+          message={`If ${sentTo} has an account, a message is on its way. Open its link, or enter its code here. If none comes, ask whoever runs your server.`}
         />
       ) : null}
       {hasCode ? (

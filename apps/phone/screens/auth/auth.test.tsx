@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Select } from '@/components/kit/form/Select';
 import { refusal } from '@/testing/fake-fleet';
 import { renderApp } from '@/testing/render';
 
@@ -49,8 +50,14 @@ test('a reset link goes straight to the new password', async () => {
 
 test("business setup starts from the device's region, and offers to join a team", async () => {
   const { requests } = await renderApp('setup', { phase: 'needsBusiness' });
-  expect(screen.getByLabelText('Time zone')).toHaveDisplayValue('Europe/Brussels');
-  expect(screen.getByLabelText('Country')).toHaveDisplayValue('BE');
+  const select = (label) => screen.UNSAFE_getAllByType(Select).find(({ props }) => props.label === label);
+  expect(['Country', 'Time zone', 'Currency'].map((label) => select(label).props.value)).toEqual([
+    'BE',
+    'Europe/Brussels',
+    'EUR',
+  ]);
+  fireEvent(select('Country'), 'change', 'IT');
+  expect(select('Time zone').props.value).toBe('Europe/Rome');
   expect(screen.getByLabelText('VAT rate')).toHaveDisplayValue('20');
 
   press(/Joining a team/);

@@ -30,7 +30,11 @@ export function Select({
       dropdownIconColor={palette.muted}
       itemStyle={{ color: palette.ink, fontSize: 17 }}
       style={Platform.select<TextStyle>({
-        web: { ...browserFieldStyle({ invalid, disabled }), paddingRight: 40 },
+        web: {
+          ...browserFieldStyle({ invalid, disabled }),
+          paddingRight: 40,
+          ...{ textOverflow: 'ellipsis' },
+        },
         android: { color: palette.ink },
       })}
     >

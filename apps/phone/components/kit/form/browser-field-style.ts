@@ -16,4 +16,5 @@ export const browserFieldStyle = ({ invalid, disabled }: { invalid?: boolean; di
     backgroundColor: palette.sheet,
     color: disabled ? palette.muted : palette.ink,
     fontSize: 16,
+    textOverflow: 'ellipsis',
   }) as const;

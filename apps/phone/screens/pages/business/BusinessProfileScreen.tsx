@@ -31,7 +31,7 @@ function ProfileForm({ draft }: { draft: Draft<'businesses'> }) {
       }}
     >
       {draft.refusal && <Notice kind="error" title="Not saved" message={draft.refusal.message} />}
-      <BusinessFields control={form.control} />
+      <BusinessFields form={form} />
       <DeleteBusiness />
     </FormScreen>
   );
