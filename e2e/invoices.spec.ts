@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 import { expectAccessible } from './support/accessibility';
 import { answer, button, text } from './support/controls';
 import { expect, test } from './support/fixtures';
@@ -11,12 +12,11 @@ test.use({ serverOptions: { now: () => MARCH_2025 } });
 test.beforeEach(({ page }) => page.clock.install({ time: MARCH_2025 }));
 
 async function expectPreview(page: Page, fileName: string) {
-  const canvas = button(page, `Preview of ${fileName}`).locator('canvas');
-  await expect(canvas).toBeVisible({ timeout: 45_000 });
-  const inkedPixels = await canvas.evaluate((drawn: HTMLCanvasElement) => {
-    const { data } = drawn.getContext('2d')!.getImageData(0, 0, drawn.width, drawn.height / 2);
-    return data.filter((value, index) => index % 4 === 0 && value < 100).length;
-  });
+  const image = button(page, `Preview of ${fileName}`).locator('img');
+  await expect(image).toBeVisible({ timeout: 45_000 });
+  const png = await image.evaluate((drawn: HTMLImageElement) => drawn.src.replace(/^.*,/, ''));
+  const shades = await sharp(Buffer.from(png, 'base64')).greyscale().removeAlpha().raw().toBuffer();
+  const inkedPixels = shades.filter((shade) => shade < 100).length;
   expect(inkedPixels).toBeGreaterThan(10_000);
 }
 
@@ -60,7 +60,7 @@ test('Check 7, invoice: 100.00 at 20% gives 20.00 VAT, 120.00 in all, number AZ-
   await button(page, 'Print').click();
   await expect(page).toHaveTitle('Printing');
   await page.emulateMedia({ media: 'print' });
-  await expect(page.locator('canvas').filter({ visible: true })).toHaveCount(1);
+  await expect(page.locator('img').filter({ visible: true })).toHaveCount(1);
   await expect(button(page, 'Share')).toBeHidden();
 });
 
@@ -83,7 +83,7 @@ test('an invoice is paid, voided and reissued as already paid; the list totals a
   await expectPreview(page, `${NUMBER}-void.pdf`);
   await expect(button(page, /^(Void|Mark paid)$/)).toHaveCount(0);
 
-  await button(page, 'Booking').click();
+  await expectAccessible(page);
   await button(page, 'Create invoice').click();
   await answer(page, 'Already paid');
   await expect(button(page, 'Preview of AZ-2025-0003.pdf')).toBeVisible();

@@ -7,24 +7,24 @@ const ONLY_THE_PAGES = `
     html, body { height: auto !important; overflow: visible !important; background: none !important }
     body > :not(#paper) { display: none !important }
     #paper { display: block }
-    #paper canvas { display: block; max-width: 100%; max-height: 100vh; break-inside: avoid }
+    #paper img { display: block; max-width: 100%; max-height: 100vh; break-inside: avoid }
   }`;
 
-function copyOf(page: HTMLCanvasElement): HTMLCanvasElement {
-  const copy = Object.assign(document.createElement('canvas'), { width: page.width, height: page.height });
-  copy.getContext('2d')?.drawImage(page, 0, 0);
+async function copyOf({ src, alt }: HTMLImageElement): Promise<HTMLImageElement> {
+  const copy = Object.assign(new Image(), { src, alt });
+  await copy.decode();
   return copy;
 }
 
 /** A browser prints only its own document, so the pages that the preview drew take the app's place on paper. */
 export async function printFile({ name }: DownloadedFile): Promise<void> {
   const preview = document.querySelector(`[data-pdf="${CSS.escape(name)}"]`);
-  const pages = preview ? Array.from(preview.querySelectorAll('canvas')) : [];
+  const pages = preview ? Array.from(preview.querySelectorAll('img')) : [];
   if (pages.length === 0) throw new Error('Wait for the preview to appear, then print.');
 
   const paper = Object.assign(document.createElement('div'), { id: 'paper' });
   const style = Object.assign(document.createElement('style'), { textContent: ONLY_THE_PAGES });
-  paper.append(style, ...pages.map(copyOf));
+  paper.append(style, ...(await Promise.all(pages.map(copyOf))));
   document.getElementById(paper.id)?.remove();
   document.body.append(paper);
   window.addEventListener('afterprint', () => paper.remove(), { once: true });

@@ -1,6 +1,7 @@
 import { canCancel, type Booking } from '@fleet/domain';
 import { Button, type ButtonProps } from '@/components/kit/Button';
 import { Columns } from '@/components/kit/Columns';
+import { usePagedList } from '@/hooks/usePagedList';
 import type { BookingActions } from './useBookingActions';
 
 /** The one step that moves a booking on. A completed booking has none. */
@@ -21,6 +22,9 @@ export function nextStepOf({ status }: Booking, actions: BookingActions): Button
 }
 
 export function CancelAndDelete({ booking, actions }: { booking: Booking; actions: BookingActions }) {
+  // A void invoice keeps its booking too.
+  const invoices = usePagedList('invoices', { bookingId: booking.id });
+  const canDelete = !booking.invoice && invoices.items.length === 0;
   return (
     <Columns minWidth={150}>
       {canCancel(booking.status) && (
@@ -32,7 +36,7 @@ export function CancelAndDelete({ booking, actions }: { booking: Booking; action
           onPress={actions.cancel}
         />
       )}
-      {!booking.invoice && (
+      {canDelete && (
         <Button
           variant="danger"
           label="Delete"

@@ -18,11 +18,12 @@ interface Props {
 /** 216 dots an inch: sharp when enlarged, and on paper. */
 const SCALE = 3;
 
-async function drawPages(base64: string): Promise<HTMLCanvasElement[]> {
+/** As images, which a browser shrinks smoothly; a canvas shrunk to a phone's width is jagged. */
+async function drawPages(base64: string): Promise<HTMLImageElement[]> {
   const task = getDocument({ data: atob(base64), isEvalSupported: false });
   try {
     const pdf = await task.promise;
-    const pages: HTMLCanvasElement[] = [];
+    const pages: HTMLImageElement[] = [];
     for (let number = 1; number <= pdf.numPages; number++) {
       const page = await pdf.getPage(number);
       const viewport = page.getViewport({ scale: SCALE });
@@ -31,8 +32,10 @@ async function drawPages(base64: string): Promise<HTMLCanvasElement[]> {
       const canvasContext = canvas.getContext('2d');
       if (!canvasContext) throw new Error('There is no memory left for a page.');
       await page.render({ canvasContext, viewport }).promise;
-      Object.assign(canvas.style, { display: 'block', width: '100%' });
-      pages.push(canvas);
+      const image = Object.assign(new Image(), { src: canvas.toDataURL(), alt: `Page ${number}` });
+      Object.assign(image.style, { display: 'block', width: '100%' });
+      await image.decode();
+      pages.push(image);
     }
     return pages;
   } finally {
@@ -44,9 +47,9 @@ async function drawPages(base64: string): Promise<HTMLCanvasElement[]> {
 export default function PdfPages({ name, base64, onDrawn, onFailed }: Props) {
   const holder = useRef<HTMLDivElement>(null);
   const fail = useEffectEvent(onFailed);
-  const show = useEffectEvent((pages: HTMLCanvasElement[]) => {
+  const show = useEffectEvent((pages: HTMLImageElement[]) => {
     holder.current?.replaceChildren(...pages);
-    return onDrawn(1 / pages.reduce((sum, { width, height }) => sum + height / width, 0));
+    return onDrawn(1 / pages.reduce((sum, page) => sum + page.naturalHeight / page.naturalWidth, 0));
   });
 
   useEffect(() => {

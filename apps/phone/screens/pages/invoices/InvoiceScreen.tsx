@@ -2,10 +2,10 @@ import type { Invoice } from '@fleet/domain';
 import { InvoiceSummaryCard } from '@/components/invoices/InvoiceSummaryCard';
 import { PdfPreview } from '@/components/invoices/PdfPreview';
 import { useInvoiceActions } from '@/components/invoices/useInvoiceActions';
+import { VoidNotice } from '@/components/invoices/VoidNotice';
 import { Button } from '@/components/kit/Button';
 import { Columns } from '@/components/kit/Columns';
 import { IconButton } from '@/components/kit/IconButton';
-import { Notice } from '@/components/kit/Notice';
 import { Page } from '@/components/kit/Page';
 import { PendingPage } from '@/components/kit/PendingPage';
 import { useDialogs } from '@/components/kit/useDialogs';
@@ -32,12 +32,7 @@ function InvoicePage({ invoice, onRefresh }: { invoice: Invoice; onRefresh: () =
         </Columns>
       }
     >
-      {invoice.status === 'void' && (
-        <Notice
-          kind="warning"
-          message="This invoice is void. It keeps its number, and nothing is due on it."
-        />
-      )}
+      {invoice.status === 'void' && <VoidNotice invoice={invoice} />}
       <InvoiceSummaryCard invoice={invoice} />
       <PdfPreview pdf={pdf} />
       {invoice.status !== 'void' && (
@@ -56,7 +51,7 @@ function InvoicePage({ invoice, onRefresh }: { invoice: Invoice; onRefresh: () =
 export function InvoiceScreen({ route }: PageProps<'Invoice'>) {
   const { record, error, refresh } = useRecord('invoices', route.params.id);
   return record ? (
-    <InvoicePage invoice={record} onRefresh={refresh} />
+    <InvoicePage key={record.id} invoice={record} onRefresh={refresh} />
   ) : (
     <PendingPage title="Invoice" error={error} onRetry={refresh} />
   );

@@ -80,3 +80,19 @@ test('offline, Create invoice says that numbering needs a connection', async () 
   await press('Create invoice');
   expect(await screen.findByText(/^Numbering an invoice needs a connection\. Try again/)).toBeOnTheScreen();
 });
+
+test('a booking with only a void invoice can be invoiced again, but not deleted', async () => {
+  await renderApp(`bookings/${booking.id}`, {
+    records: { bookings: [booking], invoices: [records.invoices[0]] },
+  });
+  expect(await screen.findByText('AZ-2025-0001')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Create invoice' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+});
+
+test('a void invoice names the one that replaces it', async () => {
+  const bookings = [{ ...booking, invoice: issued }];
+  await renderApp(`invoices/${records.invoices[0].id}`, { records: { ...records, bookings } });
+  expect(await screen.findByText(/AZ-2025-0002 replaces it/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Create invoice' })).toBeNull();
+});
