@@ -68,6 +68,11 @@ export function BookingWarnings({ booking }: Props) {
           kind="error"
           icon="alarm"
           message={`The vehicle was due back on ${format.instant(booking.end)}.`}
+          action={
+            booking.source === 'manual'
+              ? { label: 'Extend', onPress: () => navigation.navigate('BookingForm', { id: booking.id }) }
+              : undefined
+          }
         />
       )}
       {others > 0 && (

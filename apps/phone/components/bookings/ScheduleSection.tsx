@@ -10,9 +10,9 @@ import { Section } from '@/components/kit/Section';
 import { useCached, useCachedRecord } from '@/hooks/useCached';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
-import { useVehicles } from '@/hooks/useVehicles';
 import { bookingsInTheWay, dayAfter, overdueWith } from './availability';
 import type { BookingFormState } from './booking-form-schema';
+import { useVehicleOptions } from './useVehicleOptions';
 
 interface Props {
   form: BookingFormState;
@@ -86,11 +86,8 @@ function useEndAfterStart({ subscribe, setValue, clearErrors }: BookingFormState
 export function ScheduleSection({ form, edited }: Props) {
   const { control } = form;
   const { timeZone } = useFormat();
-  const { vehicles } = useVehicles({ archived: true });
+  const options = useVehicleOptions(form, edited);
   useEndAfterStart(form, timeZone);
-  const options = vehicles
-    .filter(({ id, archived }) => !archived || id === edited?.vehicleId)
-    .map(({ id, plate, make, model }) => ({ value: id, label: `${plate} · ${make} ${model}` }));
 
   return (
     <Section icon="car-sport-outline" title="Vehicle and dates">

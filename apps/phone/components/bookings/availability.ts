@@ -28,6 +28,18 @@ export function bookingsInTheWay(bookings: Iterable<Booking>, slot: Slot, edited
     .sort((a, b) => (a.start < b.start ? -1 : 1));
 }
 
+/** The vehicles that some booking holds during a period. */
+export function bookedVehicleIds(
+  bookings: Iterable<Booking>,
+  period: Omit<Slot, 'vehicleId'>,
+  exceptId?: string,
+) {
+  const holding = [...bookings].filter(
+    (other) => other.id !== exceptId && clash({ ...period, vehicleId: other.vehicleId }, other),
+  );
+  return new Set(holding.map(({ vehicleId }) => vehicleId));
+}
+
 /** Another booking that still has the vehicle out. */
 export const stillOut = (
   bookings: Iterable<Booking>,

@@ -7,7 +7,7 @@ import { useCached, useCachedRecord } from '@/hooks/useCached';
 import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
 import { useWrites } from '@/hooks/useWrites';
-import { bookingsInTheWay, stillOut } from './availability';
+import { bookingsInTheWay } from './availability';
 
 type Action = 'confirm' | 'cancel' | 'delete';
 
@@ -68,15 +68,7 @@ export function useBookingActions(booking: Booking) {
       }),
 
     async start() {
-      const holder = stillOut(bookings.values(), booking.vehicleId, id);
-      const mayStart =
-        !holder ||
-        (await dialogs.confirm({
-          title: 'This vehicle has not been returned',
-          message: `${holder.clientName} still has it, due back on ${format.instant(holder.end)}.`,
-          confirmLabel: 'Start anyway',
-        }));
-      if (mayStart && (await mayGoAhead(booking, 'Start'))) inspect('checkout');
+      if (await mayGoAhead(booking, 'Start')) inspect('checkout');
     },
 
     async cancel() {

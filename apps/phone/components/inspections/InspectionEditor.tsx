@@ -18,6 +18,7 @@ import {
   type InspectionValues,
 } from './inspection-form';
 import { InspectionCard } from './InspectionCard';
+import { LateReturnNotice } from './LateReturnNotice';
 import { ReadingsSection } from './ReadingsSection';
 import { StartWarnings } from './StartWarnings';
 import { usePhotoPicker } from './usePhotoPicker';
@@ -88,6 +89,7 @@ export function InspectionEditor({ handover, caption, checkout, correction, onSa
         <Notice kind="error" title="This inspection was not saved" message={correction.reason} />
       )}
       {kind === 'checkout' && movesBookingOn && <StartWarnings booking={booking} />}
+      {kind === 'return' && !correction && <LateReturnNotice booking={booking} />}
       {checkout && <InspectionCard inspection={checkout} title="Noted at checkout" />}
       <Card sections>
         <ReadingsSection form={form} handover={handover} checkout={checkout} />

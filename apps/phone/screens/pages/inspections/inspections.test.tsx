@@ -102,3 +102,18 @@ test('a booking that the platform completed can still get its inspections', asyn
   expect(screen.queryByRole('button', { name: 'Add checkout inspection' })).toBeNull();
   expect(queued(fleet)).toHaveLength(1);
 });
+
+test('a late return says so, and how to charge for it', async () => {
+  await openAt(bookingThatIs('active'));
+  expect(await screen.findByRole('button', { name: 'Extend' })).toBeOnTheScreen();
+  await press('Return');
+  expect(await screen.findByText(/^It was due back on 12 Mar 2025.*edit the booking/)).toBeOnTheScreen();
+});
+
+test('starting a rental before its day is pointed out', async () => {
+  await openAt(
+    bookingThatIs('confirmed', { start: '2199-03-10T09:00:00.000Z', end: '2199-03-12T09:00:00.000Z' }),
+  );
+  await press('Start');
+  expect(await screen.findByText('Not booked for today')).toBeOnTheScreen();
+});
