@@ -1,5 +1,5 @@
 import { expectAccessible } from './support/accessibility';
-import { answer, button, field, fill, text } from './support/controls';
+import { answer, button, field, fill, tab, text } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const CLIO = { Plate: 'ab-123-cd', Make: 'Renault', Model: 'Clio' };
@@ -88,4 +88,32 @@ test('a vehicle that was never booked can be deleted', async ({ page, open, owne
   await answer(page, 'Delete');
   await expect(text(page, 'No vehicles yet')).toBeVisible();
   await expect.poll(async () => (await owner.get('/vehicles?archived=true')).items).toEqual([]);
+});
+
+test('a vehicle archived while it is out stays on the calendar and in due back until it is returned', async ({
+  page,
+  open,
+  owner,
+}) => {
+  const { id: vehicleId } = await owner.addVehicle({ plate: 'AB-123-CD' });
+  await owner.addBooking({ vehicleId, status: 'active' });
+  await open(`vehicles/${vehicleId}`);
+  await expect(text(page, 'Out with Jean Dupont')).toBeVisible();
+  await button(page, 'Archive').click();
+  await answer(page, 'Archive');
+  await button(page, 'Back').click();
+  await tab(page, 'Calendar').click();
+  await expect(button(page, /^AB-123-CD ?Archived/)).toBeVisible();
+
+  await button(page, /1 late/).click();
+  await expectAccessible(page);
+  await button(page.getByRole('dialog'), /Jean Dupont/).click();
+  await button(page, 'Return').click();
+  await expect(text(page, 'Late return')).toBeVisible();
+  await fill(page, { Mileage: '1200' });
+  await expectAccessible(page);
+  await button(page, 'Save and complete').click();
+  await button(page, 'Create invoice').waitFor();
+  await button(page, 'Back').click();
+  await expect(text(page, 'Your calendar is empty')).toBeVisible();
 });

@@ -58,7 +58,7 @@ interface Props {
 function Row({ vehicle, bookings = [], context }: Props) {
   const { span, now, plateWidth, slide, openVehicle } = context;
   const { bars, lanes } = layOutBars(bookings, span, now);
-  const offTheRoad = OFF_THE_ROAD[vehicle.status];
+  const offTheRoad = vehicle.archived ? 'Archived' : OFF_THE_ROAD[vehicle.status];
   return (
     <View style={[grid.row, { height: lanes * LANE_HEIGHT + 2 * ROW_PADDING + 1 }]}>
       <Pressable
@@ -80,7 +80,7 @@ function Row({ vehicle, bookings = [], context }: Props) {
       </Pressable>
       <View style={grid.track}>
         <Animated.View style={[StyleSheet.absoluteFill, slide]}>
-          <EmptyDays vehicle={vehicle} context={context} />
+          {!vehicle.archived && <EmptyDays vehicle={vehicle} context={context} />}
           {bars.map((bar, place) => (
             // By place, so that a new period or a recycled row reuses the views.
             <BookingBar key={place} bar={bar} plate={vehicle.plate} context={context} />

@@ -21,6 +21,8 @@ export function todayOf(
   return {
     out,
     dueBack: out.filter(({ end }) => Date.parse(end) < restOfDay.end),
-    free: vehicles.filter(({ id, status }) => status === 'available' && !byVehicle.get(id)?.some(holds)),
+    free: vehicles.filter(
+      ({ id, status, archived }) => !archived && status === 'available' && !byVehicle.get(id)?.some(holds),
+    ),
   };
 }

@@ -16,7 +16,7 @@ export function useVehicleActions(vehicle: Vehicle) {
       const agreed = await confirm({
         title: `Archive ${vehicle.plate}?`,
         message:
-          'It is no longer offered for bookings. Its bookings and revenue are kept, and you can restore it at any time.',
+          'It is no longer offered for bookings. Its history and revenue are kept, and it stays on the calendar until its last booking is over. You can restore it at any time.',
         confirmLabel: 'Archive',
       });
       if (agreed)

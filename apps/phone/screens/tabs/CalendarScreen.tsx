@@ -1,4 +1,6 @@
+import { isUnfinished } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { CalendarGrid } from '@/components/calendar/CalendarGrid';
 import { Legend } from '@/components/calendar/Legend';
@@ -37,9 +39,17 @@ function NoVehicles({ loading, error, refresh }: ReadState) {
 
 export function CalendarScreen() {
   const navigation = useNavigation();
-  const { vehicles, ...fleet } = useVehicles();
+  const { vehicles: all, ...fleet } = useVehicles({ archived: true });
   const calendar = useCalendar(useWindowDimensions().width >= ROOM_FOR_A_MONTH ? 'month' : 'week');
   const { span, zoom, byVehicle, step } = calendar;
+  // An archived vehicle keeps its row while it has a rental to hand over or take back.
+  const vehicles = useMemo(
+    () =>
+      all.filter(
+        ({ id, archived }) => !archived || byVehicle.get(id)?.some(({ status }) => isUnfinished(status)),
+      ),
+    [all, byVehicle],
+  );
 
   if (vehicles.length === 0) {
     return (

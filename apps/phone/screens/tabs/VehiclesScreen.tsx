@@ -51,10 +51,13 @@ export function VehiclesScreen() {
         header={
           hasFleet && (
             <>
-              <Columns count={3}>
-                <StatTile label="Fleet" value={count('all')} />
-                <StatTile label="Free" value={count('available')} tone="success" />
-                <StatTile label="Out" value={count('rented')} tone="primary" />
+              <Columns>
+                <StatTile
+                  label="Available"
+                  value={`${count('available')} of ${count('all')}`}
+                  tone="success"
+                />
+                <StatTile label="Rented" value={count('rented')} tone="primary" />
               </Columns>
               <SearchField
                 label="Search vehicles"

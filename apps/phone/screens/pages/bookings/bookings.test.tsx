@@ -2,6 +2,7 @@ import { DAY_MS, toIso } from '@fleet/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { Select } from '@/components/kit/form/Select';
 import { refusal } from '@/testing/fake-fleet';
 import { aBooking, aClient, aVehicle } from '@/testing/records';
 import { renderApp } from '@/testing/render';
@@ -80,4 +81,30 @@ test('a booking confirmed offline moves on at once; refused later, it is listed 
   await press(/1 change not saved/);
   expect(await screen.findByText('Confirm booking: Jean Dupont, AB-123-CD')).toBeOnTheScreen();
   expect(screen.getByText('This booking is completed.')).toBeOnTheScreen();
+});
+
+test('an archived vehicle keeps its row and its place in due back only while a rental is unfinished', async () => {
+  const [stillOut, retired] = ['AB-123-CD', 'ZZ-999-ZZ'].map((plate) => aVehicle({ plate, archived: true }));
+  const period = { start: fromNow(-3), end: fromNow(-1) };
+  const bookings = [
+    booked({ ...period, vehicleId: stillOut.id, status: 'active' }),
+    booked({ ...period, vehicleId: retired.id, status: 'completed' }),
+  ];
+  await renderApp('calendar', { records: { vehicles: [stillOut, retired], bookings } });
+  expect(await button(/^Jean Dupont, AB-123-CD, .*Overdue/)).toBeOnTheScreen();
+  expect(await button(/1 late/)).toBeOnTheScreen();
+  expect(screen.getByText('Archived')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Book AB|ZZ-999-ZZ/ })).toBeNull();
+});
+
+test('the form says which vehicles cannot go out on the typed dates', async () => {
+  const others = [aVehicle({ plate: 'B-2', status: 'maintenance' }), aVehicle({ plate: 'C-3' })];
+  await renderApp('booking-form?day=2025-03-11', {
+    records: { vehicles: [clio, ...others], bookings: [booked()] },
+  });
+  expect(screen.UNSAFE_getByType(Select).props.options.map(({ label }) => label)).toEqual([
+    'AB-123-CD (booked) · Renault Clio',
+    'B-2 (maintenance) · Renault Clio',
+    'C-3 · Renault Clio',
+  ]);
 });

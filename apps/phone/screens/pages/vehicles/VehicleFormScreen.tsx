@@ -45,9 +45,11 @@ function VehicleForm({ draft }: { draft: Draft<'vehicles'> }) {
       <Card sections>
         <Section icon="car-sport-outline" title="Vehicle">
           <TextField control={control} name="plate" label="Plate" kind="code" />
-          <Columns>
+          <Columns minWidth={130}>
             <TextField control={control} name="make" label="Make" kind="name" />
             <TextField control={control} name="model" label="Model" kind="name" />
+          </Columns>
+          <Columns>
             <WholeNumberField control={control} name="year" label="Year" placeholder="Optional" />
             <TextField control={control} name="category" label="Category" placeholder="Optional" />
           </Columns>

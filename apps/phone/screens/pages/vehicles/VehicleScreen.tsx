@@ -1,4 +1,6 @@
 import type { Vehicle, VehicleRevenue } from '@fleet/domain';
+import { useNavigation } from '@react-navigation/native';
+import { stillOut } from '@/components/bookings/availability';
 import { BookingRow } from '@/components/bookings/BookingRow';
 import { VehicleInspections } from '@/components/inspections/VehicleInspections';
 import { Button } from '@/components/kit/Button';
@@ -13,6 +15,8 @@ import { useVehicleActions } from '@/components/vehicles/useVehicleActions';
 import { VehicleDetails } from '@/components/vehicles/VehicleDetails';
 import { VehicleRevenueTiles } from '@/components/vehicles/VehicleRevenueTiles';
 import { vehicleName } from '@/components/vehicles/wording';
+import { useCached } from '@/hooks/useCached';
+import { useFormat } from '@/hooks/useFormat';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useRecord } from '@/hooks/useRecord';
 import { useResource } from '@/hooks/useResource';
@@ -22,6 +26,9 @@ function VehiclePage({ vehicle, refresh }: { vehicle: Vehicle; refresh: () => Pr
   const revenue = useResource<VehicleRevenue>(`/vehicles/${vehicle.id}/revenue`);
   const history = usePagedList('bookings', { vehicleId: vehicle.id });
   const { edit, book, restore, archive, remove } = useVehicleActions(vehicle);
+  const { instant } = useFormat();
+  const navigation = useNavigation();
+  const rental = stillOut(useCached('bookings').values(), vehicle.id);
   const neverBooked = revenue.data?.bookings === 0 && history.items.length === 0;
 
   return (
@@ -55,6 +62,17 @@ function VehiclePage({ vehicle, refresh }: { vehicle: Vehicle; refresh: () => Pr
                 title="Needs review"
                 message="An import created this vehicle. Check its details and daily rate; saving them clears this mark."
                 action={{ label: 'Check details', onPress: edit }}
+              />
+            )}
+            {rental && (
+              <Notice
+                icon="key"
+                title={`Out with ${rental.clientName}`}
+                message={`Due back on ${instant(rental.end)}.`}
+                action={{
+                  label: 'Open the booking',
+                  onPress: () => navigation.navigate('Booking', { id: rental.id }),
+                }}
               />
             )}
             <VehicleRevenueTiles revenue={revenue.data} />
