@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { pdfText } from '../apps/server/src/testing/pdf-text';
 import { expectAccessible } from './support/accessibility';
 import { button, field, text } from './support/controls';
-import { expect, test } from './support/fixtures';
+import { expect, nextWeek, test, wallTimeNextWeek } from './support/platform';
 
 const tile = (page, spoken: string) => page.getByRole('group', { name: spoken });
 
@@ -74,4 +74,28 @@ test('offline, a month seen before stays readable and another shows no figures',
   await expect(text(page, 'These are the last figures received.')).toBeVisible();
   await button(page, 'Export monthly report').click();
   await expect(text(page, /^Exporting a report needs a connection/)).toBeVisible();
+});
+
+test('a counted booking that is in conflict is listed for its month', async ({
+  page,
+  open,
+  owner,
+  getaround,
+  connect,
+  sync,
+}) => {
+  const { id: vehicleId } = await owner.addVehicle({ plate: 'AB-123-CD' });
+  await owner.addBooking({ vehicleId, start: nextWeek(0), end: nextWeek(2), status: 'active' });
+  getaround.addRental({
+    car_id: getaround.addCar({ plate_number: 'AB-123-CD' }).id,
+    user_id: getaround.addUser({ last_name: 'Moreau' }).id,
+    starts_at: nextWeek(1),
+    ends_at: nextWeek(4),
+  });
+  await connect();
+  await sync();
+  await open(`finance/${wallTimeNextWeek(2).slice(0, 7)}/conflicts`);
+  await expect(text(page, 'Jean Dupont')).toBeVisible();
+  await expect(button(page, 'Conflict: resolve')).toBeVisible();
+  await expectAccessible(page);
 });

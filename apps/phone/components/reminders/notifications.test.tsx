@@ -58,6 +58,12 @@ test('nothing is scheduled until asked for; then what is due shows and the rest 
   await expectPending([]);
 });
 
+test('the bell lists a reminder, which opens its vehicle', async () => {
+  await renderApp('inbox', { records, role: 'staff' });
+  fireEvent.press(await screen.findByText('AB-123-CD: insurance expired'));
+  expect(await screen.findByText('Out with Jean Dupont')).toBeOnTheScreen();
+});
+
 test('a refusal is explained and leads to the settings of the phone', async () => {
   centre.granted = false;
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();

@@ -21,6 +21,7 @@ export function InviteForm({ onInvite }: { onInvite: (email: string) => Promise<
         label="E-mail"
         kind="email"
         icon="mail-outline"
+        autoFocus
         enterKeyHint="send"
         onSubmitEditing={submit}
       />

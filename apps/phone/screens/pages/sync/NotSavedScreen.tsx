@@ -13,7 +13,11 @@ export function NotSavedScreen() {
     [writes],
   );
   return (
-    <Page title="Not saved" caption="Only on this device" scroll={false}>
+    <Page
+      title={unsavedFirst[0]?.refusal ? 'Not saved' : 'Unsent work'}
+      caption="Only on this device"
+      scroll={false}
+    >
       <List
         items={unsavedFirst}
         keyOf={(write) => write.id}

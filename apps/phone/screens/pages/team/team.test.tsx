@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { nextId } from '@/testing/records';
 import { renderApp } from '@/testing/render';
@@ -13,7 +13,11 @@ const invited = {
   updatedAt: new Date().toISOString(),
 };
 const listing = (...items) => ({ 'GET /members': { items, next: null } });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
+}
 
 async function invite({ mailed }) {
   await renderApp('team', { answers: { ...listing(), 'POST /members': { ...invited, mailed } } });
