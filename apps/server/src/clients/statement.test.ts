@@ -20,7 +20,7 @@ test('a statement holds the period’s rentals and what is left to pay, and noth
   const ofMarch = await statement('from=2025-03-01&to=2025-03-31');
   expect(ofMarch).toContain('Łukasz Żółć');
   expect(ofMarch).toMatch(/Total \(1\)\s+5\s+€42.50\s+€8.08\s+€50.58/);
-  expect(ofMarch).toMatch(/other periods\s+€50.58\s+To pay\s+€50.58/);
+  expect(ofMarch).toMatch(/other periods\s+€50.58\s+To pay\s+€50.58\s+Rentals/);
   expect(ofMarch).not.toMatch(/€700|€900|Grumpy|Rude/);
 
   const whole = await statement('');

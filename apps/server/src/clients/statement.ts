@@ -78,11 +78,7 @@ const INVOICE_COLUMNS: Column[] = [
 ];
 const INVOICE_STATUS = { issued: 'To pay', paid: 'Paid', void: 'Void' };
 
-async function writeRows(
-  sheet: Sheet,
-  { business }: Scope,
-  { client, bookings, invoices, vehicleNames }: Statement,
-) {
+async function writeRows(sheet: Sheet, { business }: Scope, { bookings, invoices, vehicleNames }: Statement) {
   const { timeZone, currency } = business;
   const money = (amount: number) => formatMoney(amount, currency);
   const figures = (rows: Booking[]) => [
@@ -102,12 +98,9 @@ async function writeRows(
     await sheet.table(BOOKING_COLUMNS, lines, [`Total (${rows.length})`, '', ...figures(rows)]);
   }
 
-  const totals = clientTotals(bookings, invoices);
-  if (totals.rentals === 0) sheet.paragraph('No rental started in this period.');
-  await bookingTable(
-    'Rentals',
-    bookings.filter(({ status }) => isEarning(status)),
-  );
+  const rentals = bookings.filter(({ status }) => isEarning(status));
+  if (rentals.length === 0) sheet.paragraph('No rental started in this period.');
+  await bookingTable('Rentals', rentals);
   await bookingTable(
     'Upcoming bookings',
     bookings.filter(({ status }) => isUpcoming(status)),
@@ -123,14 +116,20 @@ async function writeRows(
     ]);
     await sheet.table(INVOICE_COLUMNS, lines);
   }
+}
+
+/** It comes first, since it is what the client looks for and the rows can run to many pages. */
+function writeBalance(sheet: Sheet, { business }: Scope, { client, bookings, invoices }: Statement): void {
+  const totals = clientTotals(bookings, invoices);
   const owedElsewhere = sumAmounts([client.totals.owed, -totals.owed]);
   const lines: [string, number][] = [
+    ['Rentals in this period, incl. VAT', totals.spent],
     ['Invoiced in this period', totals.invoiced],
     ['Of which paid', totals.paid],
   ];
   if (owedElsewhere !== 0) lines.push(['To pay on invoices of other periods', owedElsewhere]);
   lines.push(['To pay', client.totals.owed]);
-  sheet.totals(lines.map(([label, amount]) => [label, money(amount)]));
+  sheet.totals(lines.map(([label, amount]) => [label, formatMoney(amount, business.currency)]));
 }
 
 function periodText({ from, to }: StatementQuery): string {
@@ -149,6 +148,7 @@ export async function clientStatement(scope: Scope, id: string, period: Statemen
     async (sheet) => {
       sheet.title('Statement', [periodText(period), `Made ${formatDay(today)}`]);
       sheet.parties([sellerBlock(scope.business), buyerBlock(buyerOf(client), 'Client')]);
+      writeBalance(sheet, scope, statement);
       await writeRows(sheet, scope, statement);
     },
   );
