@@ -19,6 +19,7 @@ import { clientCounts, listClients } from './list';
 import { mergeRoutes } from './merge-routes';
 import { readClient } from './queries';
 import { readSummary, readWarnings } from './summary';
+import { warmUpSearch } from './warm-up';
 
 export function clientRoutes(api: Api): void {
   recordRoutes(api, {
@@ -71,4 +72,5 @@ export function clientRoutes(api: Api): void {
   });
   mergeRoutes(api);
   clientFileRoutes(api);
+  warmUpSearch(api);
 }
