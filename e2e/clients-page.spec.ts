@@ -198,7 +198,7 @@ test('archive and privacy: delete without bookings, else archive and restore', a
   owner,
 }) => {
   await owner.addClient({ firstName: 'Zoé' });
-  await owner.addBooking();
+  await owner.post(`/bookings/${(await owner.addBooking({ status: 'completed' })).id}/invoice`);
   await open('clients');
   await card(page, 'Zoé').click();
   await button(page, 'Delete').click();
@@ -207,6 +207,7 @@ test('archive and privacy: delete without bookings, else archive and restore', a
 
   await card(page, 'Jean').click();
   await button(page, 'Archive').click();
+  await expect(page.getByRole('dialog')).toContainText('They still owe €120.00.');
   await answer(page, 'Archive');
   await expect(button(page, 'Restore')).toBeVisible();
   await button(page, 'Back').click();
@@ -239,10 +240,9 @@ test('archive and privacy: only the owner erases, after the last rental, and the
   await field(page, 'Search clients').fill('vasseur');
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('q=vasseur'));
   await card(page, 'Jean Vasseur').click();
-  await more(page, 'Erase personal details');
-  await answer(page, 'Erase for good');
-  await expect(page.getByRole('dialog')).toContainText('That did not work');
-  await answer(page, 'OK');
+  await button(page, 'More').click();
+  await expect(text(page, 'Possible once their bookings are completed or cancelled')).toBeVisible();
+  await expect(button(page, /^Erase/)).toBeHidden();
   await expectAccessible(page);
 
   await owner.patch(`/bookings/${upcoming.id}`, { status: 'cancelled' });

@@ -71,4 +71,3 @@ export function useClientHistory(client: Client, { statuses, source }: HistoryFi
     refresh: () => Promise.all([list.refresh(), summary.refresh()]),
   };
 }
-export type ClientHistory = ReturnType<typeof useClientHistory>;

@@ -1,5 +1,6 @@
 export * from './booking-status';
 export * from './clients';
+export * from './count-text';
 export * from './date-text';
 export * from './folding';
 export * from './invitations';

@@ -1,4 +1,4 @@
-import { formatShortMonth, monthAt, type Client } from '@fleet/domain';
+import { formatCount, formatShortMonth, monthAt, type Client } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useFormat } from '@/hooks/useFormat';
@@ -6,7 +6,6 @@ import { Card } from '../kit/Card';
 import { ClientBadges } from './ClientBadges';
 import { ClientHeading } from './ClientHeading';
 import { FigureStrip } from './FigureStrip';
-import { formatCount } from './wording';
 
 export const ClientCard = memo(function ClientCard({ client }: { client: Client }) {
   const navigation = useNavigation();

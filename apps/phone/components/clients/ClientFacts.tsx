@@ -1,33 +1,40 @@
 import { CLIENT_FIELD_LABELS, type Client } from '@fleet/domain';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
+import { Card } from '../kit/Card';
 import { Text } from '../kit/Text';
+import { ClientNotes } from './ClientNotes';
 import { fieldText } from './wording';
 
 const FACTS = [
+  'licenceNumber',
+  'licenceExpiry',
   'phone',
   'birthDate',
   'email',
-  'licenceNumber',
-  'licenceExpiry',
-  'legalId',
   'address',
+  'legalId',
 ] as const;
-const LONG: readonly string[] = ['email', 'address'];
 
-/** The details on record, two abreast where they are short. */
-export function ClientFacts({ client }: { client: Client }) {
+/** The notes and details on record, two abreast where they fit. */
+export const ClientFacts = memo(function ClientFacts({ client }: { client: Client }) {
   const format = useFormat();
   const facts = FACTS.filter((field) => client[field]);
-  if (facts.length === 0) return null;
+  if (facts.length === 0 && !client.notes) return null;
   return (
-    <View className="flex-row flex-wrap gap-y-2">
-      {facts.map((field) => (
-        <View key={field} className={LONG.includes(field) ? 'w-full' : 'min-w-[50%] max-w-full pr-2'}>
-          <Text variant="label">{CLIENT_FIELD_LABELS[field]}</Text>
-          <Text selectable>{fieldText(client, field, format)}</Text>
+    <Card>
+      {client.notes ? <ClientNotes notes={client.notes} /> : null}
+      {facts.length > 0 && (
+        <View className="flex-row flex-wrap gap-y-2">
+          {facts.map((field) => (
+            <View key={field} className="min-w-[50%] max-w-full pr-2">
+              <Text variant="label">{CLIENT_FIELD_LABELS[field]}</Text>
+              <Text selectable>{fieldText(client, field, format)}</Text>
+            </View>
+          ))}
         </View>
-      ))}
-    </View>
+      )}
+    </Card>
   );
-}
+});

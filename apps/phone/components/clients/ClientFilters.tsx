@@ -1,10 +1,9 @@
-import { CLIENT_FILTERS, type ClientCounts, type ClientFilter } from '@fleet/domain';
+import { CLIENT_FILTERS, formatCount, type ClientCounts, type ClientFilter } from '@fleet/domain';
 import { memo } from 'react';
 import { useFormat } from '@/hooks/useFormat';
 import { ChipRow } from '../kit/ChipRow';
 import { Columns } from '../kit/Columns';
 import { StatTile } from '../kit/StatTile';
-import { formatCount } from './wording';
 
 interface Props {
   counts: ClientCounts;

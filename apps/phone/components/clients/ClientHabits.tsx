@@ -1,4 +1,4 @@
-import type { ClientYear } from '@fleet/domain';
+import { counted, formatCount, type ClientYear } from '@fleet/domain';
 import { View } from 'react-native';
 import { useCachedRecord } from '@/hooks/useCached';
 import type { HistoryFigures } from '@/hooks/useClientHistory';
@@ -8,7 +8,6 @@ import { DetailRow } from '../kit/DetailRow';
 import { Section } from '../kit/Section';
 import { Text } from '../kit/Text';
 import { formatMileage, vehicleName } from '../vehicles/wording';
-import { counted, formatCount } from './wording';
 
 function SpendByYear({ years }: { years: ClientYear[] }) {
   const { money } = useFormat();

@@ -1,4 +1,4 @@
-import { CLIENT_SORTS, type ClientSearch, type ClientSort } from '@fleet/domain';
+import { CLIENT_SORTS, counted, formatCount, type ClientSearch, type ClientSort } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useOnline } from '@/hooks/useOnline';
@@ -7,7 +7,6 @@ import { Badge } from '../kit/Badge';
 import { Button } from '../kit/Button';
 import { IconButton } from '../kit/IconButton';
 import { useDialogs } from '../kit/useDialogs';
-import { counted, formatCount } from './wording';
 
 interface Props {
   total: number;

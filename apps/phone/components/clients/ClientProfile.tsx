@@ -9,8 +9,6 @@ import { Icon, type IconName } from '../kit/Icon';
 import { Text } from '../kit/Text';
 import { useDialogs } from '../kit/useDialogs';
 import { ClientBadges } from './ClientBadges';
-import { ClientFacts } from './ClientFacts';
-import { ClientNotes } from './ClientNotes';
 import { toneOf } from './wording';
 
 interface ContactProps {
@@ -40,19 +38,19 @@ function ContactButton({ label, icon, channel, address }: ContactProps) {
 
 /** Who the client is, and how to reach them. */
 export const ClientProfile = memo(function ClientProfile({ client }: { client: Client }) {
-  const { phone, email, company, notes } = client;
+  const { phone, email, company } = client;
   return (
     <Card>
       <View className="flex-row items-center gap-3">
         <Avatar name={fullName(client)} tone={toneOf(client)} />
-        <View className="flex-1">
+        <View className="flex-1 gap-1">
           <Text variant="figure" role="heading" aria-level={2} selectable>
             {fullName(client)}
           </Text>
           {company ? <Text variant="caption">{company}</Text> : null}
+          <ClientBadges client={client} withoutWarnings />
         </View>
       </View>
-      <ClientBadges client={client} withoutWarnings />
       {phone || email ? (
         <View className="flex-row gap-2">
           <ContactButton label="Call" icon="call" channel="tel" address={phone} />
@@ -60,8 +58,6 @@ export const ClientProfile = memo(function ClientProfile({ client }: { client: C
           <ContactButton label="E-mail" icon="mail" channel="mailto" address={email} />
         </View>
       ) : null}
-      <ClientFacts client={client} />
-      {notes ? <ClientNotes notes={notes} /> : null}
     </Card>
   );
 });

@@ -19,7 +19,7 @@ export function ClientWarnings({ clientId, end }: Props) {
       onPress: () => navigation.dispatch(StackActions.push('Client', { id: markedId })),
     };
     const editLicence = !needsConfirmation && {
-      label: 'Update licence',
+      label: kind === 'licenceMissing' ? 'Add licence' : 'Update licence',
       onPress: () => navigation.navigate('ClientForm', { id: clientId }),
     };
     return (

@@ -1,9 +1,9 @@
+import { counted } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Pressable } from 'react-native';
 import { tones } from '@/theme/tones';
 import { Icon } from '../kit/Icon';
 import { Text } from '../kit/Text';
-import { counted } from './wording';
 
 /** Leads to the suspected pairs: all of them, or one client's. */
 export function DuplicatesLink({ count, clientId }: { count: number; clientId?: string }) {

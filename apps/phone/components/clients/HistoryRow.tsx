@@ -1,10 +1,10 @@
-import { periodOf, rentalDays, type ClientYear } from '@fleet/domain';
+import { counted, periodOf, rentalDays, type ClientYear } from '@fleet/domain';
 import { View } from 'react-native';
 import type { HistoryEntry } from '@/hooks/useClientHistory';
 import { useFormat } from '@/hooks/useFormat';
 import { BookingRow } from '../bookings/BookingRow';
 import { Text } from '../kit/Text';
-import { counted, joined } from './wording';
+import { joined } from './wording';
 
 function YearHeading({ year, sums }: { year: number; sums: ClientYear | undefined }) {
   const { money } = useFormat();

@@ -1,5 +1,6 @@
 import {
   CLIENT_ROW_OUTCOMES,
+  formatCount,
   type ClientImport,
   type ClientImportRow,
   type ClientRowOutcome,
@@ -13,7 +14,7 @@ import { Columns } from '../kit/Columns';
 import { List } from '../kit/List';
 import { StatTile } from '../kit/StatTile';
 import { Text } from '../kit/Text';
-import { formatCount, joined } from './wording';
+import { joined } from './wording';
 
 const LOOKS: Record<ClientRowOutcome, { label: string; tone: Tone }> = {
   created: { label: 'New', tone: 'success' },

@@ -1,4 +1,11 @@
-import { CLIENT_FIELD_LABELS, MERGE_FIELDS, type MergePreview, type MergeValues } from '@fleet/domain';
+import {
+  CLIENT_FIELD_LABELS,
+  counted,
+  formatCount,
+  MERGE_FIELDS,
+  type MergePreview,
+  type MergeValues,
+} from '@fleet/domain';
 import { useFormat } from '@/hooks/useFormat';
 import { Card } from '../kit/Card';
 import { DetailRow } from '../kit/DetailRow';
@@ -7,7 +14,7 @@ import { Section } from '../kit/Section';
 import { Text } from '../kit/Text';
 import { ClientNotes } from './ClientNotes';
 import { FigureStrip } from './FigureStrip';
-import { counted, fieldText, formatCount } from './wording';
+import { fieldText } from './wording';
 
 /** The one client that a merge would leave. */
 export function MergeOutcome({ preview, values }: { preview: MergePreview; values: MergeValues }) {

@@ -1,10 +1,10 @@
-import { fullName, type Client } from '@fleet/domain';
+import { counted, fullName, type Client } from '@fleet/domain';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { Avatar } from '../kit/Avatar';
 import { Text } from '../kit/Text';
 import { ClientBadges } from './ClientBadges';
-import { counted, fieldText, toneOf } from './wording';
+import { fieldText, toneOf } from './wording';
 
 /** One of two records being compared, with all that could tell them apart. */
 export function PairMember({ client }: { client: Client }) {

@@ -1,33 +1,46 @@
 import {
   EARNING_STATUSES,
+  formatCount,
   UPCOMING_STATUSES,
   type BookingStatus,
   type Client,
   type InvoiceStatus,
 } from '@fleet/domain';
 import type { Format } from '@/hooks/useFormat';
-import { formatCount } from './wording';
 
 interface Total {
   label: string;
   /** What it adds up, in the user's words. */
   definition: string;
+  /** What stands in place of the rows when there are none. */
+  empty: string;
   rows: { statuses: readonly BookingStatus[] } | { invoices: InvoiceStatus };
 }
 
-const rentals = { statuses: EARNING_STATUSES };
+const rentals = { rows: { statuses: EARNING_STATUSES }, empty: 'No rentals yet' };
 
 export const TOTALS = {
-  spent: { label: 'Total spent', definition: 'Active and completed bookings, VAT included.', rows: rentals },
-  rentals: { label: 'Rentals', definition: 'Active and completed bookings.', rows: rentals },
-  days: { label: 'Days', definition: 'Each started day of a rental counts as one.', rows: rentals },
+  spent: { label: 'Total spent', definition: 'Active and completed bookings, VAT included.', ...rentals },
+  rentals: { label: 'Rentals', definition: 'Active and completed bookings.', ...rentals },
+  days: { label: 'Days', definition: 'Each started day of a rental counts as one.', ...rentals },
   upcoming: {
     label: 'Upcoming',
     definition: 'Pending and confirmed bookings, VAT included.',
     rows: { statuses: UPCOMING_STATUSES },
+    empty: 'Nothing booked ahead',
   },
-  paid: { label: 'Paid', definition: 'Invoices marked paid.', rows: { invoices: 'paid' } },
-  owed: { label: 'Owed', definition: 'Invoices issued and not yet paid.', rows: { invoices: 'issued' } },
+  paid: {
+    label: 'Paid',
+    definition: 'Invoices marked paid.',
+    rows: { invoices: 'paid' },
+    empty: 'No paid invoices',
+  },
+  owed: {
+    label: 'Owed',
+    definition: 'Invoices issued and not yet paid.',
+    rows: { invoices: 'issued' },
+    empty: 'No unpaid invoices',
+  },
 } satisfies Record<string, Total>;
 export type TotalName = keyof typeof TOTALS;
 

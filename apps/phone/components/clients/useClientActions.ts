@@ -1,5 +1,6 @@
 import { fullName, type Client, type ClientPatch } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
 import { useWrites } from '@/hooks/useWrites';
 import { useDialogs } from '../kit/useDialogs';
@@ -9,9 +10,13 @@ export function useClientActions(client: Client) {
   const navigation = useNavigation();
   const writes = useWrites();
   const { call, share } = useOnline();
+  const { money } = useFormat();
   const { confirm, attempt } = useDialogs();
   const { id } = client;
   const name = fullName(client);
+  const { owed } = client.totals;
+  // An archived client's debt leaves the list's count, and an erased one can no longer be called.
+  const debt = owed > 0 ? `They still owe ${money(owed)}. ` : '';
 
   const change = (patch: ClientPatch, done: string) =>
     attempt(() => writes.update('clients', client, patch), done);
@@ -22,7 +27,7 @@ export function useClientActions(client: Client) {
     async archive() {
       const isSure = await confirm({
         title: `Archive ${name}?`,
-        message: 'They leave the list and the booking form. Their history is kept, and you can restore them.',
+        message: `${debt}They leave the list and the booking form. Their history is kept, and you can restore them.`,
         confirmLabel: 'Archive',
       });
       if (isSure) await change({ archived: true }, 'Client archived');
@@ -54,8 +59,7 @@ export function useClientActions(client: Client) {
     async erase() {
       const isSure = await confirm({
         title: `Erase ${name} for good?`,
-        message:
-          'Their name, contact details, licence and notes are removed everywhere. Amounts and issued invoices stay. Neither this nor their merges can be undone afterwards.',
+        message: `${debt}Their name, contact details, licence and notes are removed everywhere. Amounts and issued invoices stay. Neither this nor their merges can be undone afterwards.`,
         confirmLabel: 'Erase for good',
         danger: true,
       });

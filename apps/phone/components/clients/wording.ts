@@ -8,10 +8,7 @@ import {
 import type { Format } from '@/hooks/useFormat';
 import type { Tone } from '@/theme/tones';
 
-export const formatCount = (count: number): string => count.toLocaleString('en');
-
-export const counted = (count: number, noun: string): string =>
-  `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+export { counted, formatCount } from '@fleet/domain';
 
 export const joined = (parts: readonly (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');

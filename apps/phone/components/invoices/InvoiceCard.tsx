@@ -26,8 +26,8 @@ export const InvoiceCard = memo(function InvoiceCard({ invoice, showBuyer = true
           <Text variant="label" tone="primary">
             {invoice.number}
           </Text>
-          <Text variant="strong" numberOfLines={1}>
-            {showBuyer ? invoice.buyer.name : invoice.lines[0]?.label}
+          <Text variant="strong" numberOfLines={2}>
+            {showBuyer ? invoice.buyer.name : invoice.lines[0]?.label.split('\n')[0]}
           </Text>
         </View>
         <Badge {...INVOICE_STATUS_LOOK[invoice.status]} />

@@ -17,7 +17,7 @@ export type ClientParams = {
   ClientStatement: { id: string };
   ClientMerge: { id: string; otherId?: string };
   DoNotRent: { id: string };
-  ClientForm: { id?: string; unsavedId?: string } | undefined;
+  ClientForm: { id?: string; unsavedId?: string; searched?: string } | undefined;
   ClientDuplicates: { clientId?: string } | undefined;
   ClientImport: undefined;
 };

@@ -29,7 +29,8 @@ export function ClientsScreen() {
   const isNarrowed = q !== '' || filter !== undefined;
   const hasClients = isNarrowed || search.items.length + counts.all + counts.filters.archived > 0;
   const filters = { counts, filter, onFilter: setFilter };
-  const add = () => navigation.navigate('ClientForm');
+  const add = () =>
+    navigation.navigate('ClientForm', q && search.items.length === 0 ? { searched: q } : undefined);
 
   function whenEmpty(): EmptyStateProps {
     if (!isNarrowed) {
@@ -47,7 +48,8 @@ export function ClientsScreen() {
       ? { label: q ? 'Search all clients' : 'Show all', onPress: () => setFilter(undefined) }
       : { label: 'Search the archive', onPress: () => setFilter('archived') };
     const canWiden = filter !== undefined || counts.filters.archived > 0;
-    return { ...empty, action: canWiden ? { ...action, variant: 'secondary' } : undefined };
+    if (canWiden) return { ...empty, action: { ...action, variant: 'secondary' } };
+    return { ...empty, action: { label: 'Add as a new client', icon: 'add', onPress: add } };
   }
 
   return (

@@ -1,6 +1,5 @@
-import type { DuplicatePair } from '@fleet/domain';
+import { counted, type DuplicatePair } from '@fleet/domain';
 import { DuplicatePairCard } from '@/components/clients/DuplicatePairCard';
-import { counted } from '@/components/clients/wording';
 import { List } from '@/components/kit/List';
 import { Page } from '@/components/kit/Page';
 import { Text } from '@/components/kit/Text';

@@ -8,12 +8,9 @@ import { useDialogs } from '@/components/kit/useDialogs';
 import { useDraft, type Draft } from '@/hooks/useDraft';
 import type { PageProps } from '@/navigation/routes';
 
-function ClientForm({
-  draft,
-  navigation,
-}: { draft: Draft<'clients'> } & Pick<PageProps<'ClientForm'>, 'navigation'>) {
+function ClientForm({ draft, route, navigation }: { draft: Draft<'clients'> } & PageProps<'ClientForm'>) {
   const { notify } = useDialogs();
-  const form = useZodForm(clientFormSchema, { ...blankClient(), ...draft.initial });
+  const form = useZodForm(clientFormSchema, { ...blankClient(route.params?.searched), ...draft.initial });
 
   return (
     <FormScreen
@@ -39,7 +36,7 @@ function ClientForm({
 export function ClientFormScreen({ route, navigation }: PageProps<'ClientForm'>) {
   const draft = useDraft('clients', route.params ?? {});
   return draft.ready ? (
-    <ClientForm draft={draft} navigation={navigation} />
+    <ClientForm draft={draft} route={route} navigation={navigation} />
   ) : (
     <PendingPage title="Edit client" error={draft.error} onRetry={draft.refresh} />
   );

@@ -1,6 +1,5 @@
-import type { ClientImport } from '@fleet/domain';
+import { counted, type ClientImport } from '@fleet/domain';
 import { ImportReport } from '@/components/clients/ImportReport';
-import { counted } from '@/components/clients/wording';
 import { FileSteps } from '@/components/files/FileSteps';
 import { useTableFile } from '@/components/files/useTableFile';
 import { Button } from '@/components/kit/Button';

@@ -13,7 +13,7 @@ type Props = PageProps<'ClientMore'>;
 function Tasks({ client, navigation }: { client: Client } & Pick<Props, 'navigation'>) {
   const { isOwner } = useSession();
   const { liftMark, exportData, erase } = useClientActions(client);
-  const { id, doNotRent, erased } = client;
+  const { id, doNotRent, erased, bookedUntil } = client;
 
   return (
     <Page title="More" caption={fullName(client)}>
@@ -56,10 +56,14 @@ function Tasks({ client, navigation }: { client: Client } & Pick<Props, 'navigat
             {isOwner && (
               <SettingsRow
                 icon="eye-off-outline"
-                tone="danger"
+                tone={bookedUntil ? 'neutral' : 'danger'}
                 title="Erase personal details"
-                caption="For good. Amounts and issued invoices stay"
-                onPress={erase}
+                caption={
+                  bookedUntil
+                    ? 'Possible once their bookings are completed or cancelled'
+                    : 'For good. Amounts and issued invoices stay'
+                }
+                onPress={bookedUntil ? undefined : erase}
               />
             )}
           </SettingsGroup>

@@ -1,5 +1,6 @@
 import { fullName, type Client, type Duplicates } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
+import { ClientFacts } from '@/components/clients/ClientFacts';
 import { ClientProfile } from '@/components/clients/ClientProfile';
 import { ClientRecords } from '@/components/clients/ClientRecords';
 import { ClientTotalTiles } from '@/components/clients/ClientTotalTiles';
@@ -73,6 +74,7 @@ function ClientPage({ client, refresh }: { client: Client; refresh: () => Promis
             <ClientProfile client={client} />
             <ClientTotalTiles client={client} days={figures?.days} />
             <DuplicatesLink count={pairs.data?.total ?? 0} clientId={id} />
+            <ClientFacts client={client} />
           </>
         )}
       />

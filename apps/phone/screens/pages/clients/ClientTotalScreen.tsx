@@ -39,7 +39,7 @@ function Bookings({ statuses, ...sum }: Props & { statuses: readonly BookingStat
       keyOf={(entry) => entry.key}
       kindOf={(entry) => entry.kind}
       renderItem={(entry) => <HistoryRow entry={entry} withDays={sum.total === 'days'} />}
-      empty={{ icon: 'calendar-outline', title: 'No such bookings' }}
+      empty={{ icon: 'calendar-outline', title: TOTALS[sum.total].empty }}
       {...{ loading, error, loadingMore }}
       onEndReached={loadMore}
       onRefresh={refresh}
@@ -58,7 +58,7 @@ function Invoices({ status, ...sum }: Props & { status: InvoiceStatus }) {
       items={items}
       keyOf={(invoice) => invoice.id}
       renderItem={(invoice) => <InvoiceCard invoice={invoice} showBuyer={false} />}
-      empty={{ icon: 'receipt-outline', title: 'No such invoices' }}
+      empty={{ icon: 'receipt-outline', title: TOTALS[sum.total].empty }}
       {...{ loading, error, loadingMore }}
       onEndReached={loadMore}
       onRefresh={refresh}
