@@ -21,7 +21,7 @@ export function refuseErased(client: ClientRow): void {
     throw forbiddenByRule('client_erased', 'This client was erased, and can no longer be changed.');
 }
 
-function markColumn(tx: Write, mark: ClientPatch['doNotRent']): { doNotRent?: string | null } {
+export function markColumn(tx: Write, mark: ClientPatch['doNotRent']): { doNotRent?: string | null } {
   if (!mark) return mark === null ? { doNotRent: null } : {};
   return {
     doNotRent: JSON.stringify({ ...mark, by: tx.actor?.email ?? '', at: toIso(tx.now) } satisfies DoNotRent),

@@ -11,7 +11,7 @@ import { importFile, itemsAt, merge, readClient, undo } from './testing/requests
 const server = useServer();
 
 const FILE = 'First name,Last name,Phone,Date of birth\nIsaure,Quenneville,0611223344,1971-05-17';
-const ON_THE_INVOICE = /isaure|quenneville/i;
+const ON_THE_INVOICE = /isaure|quenneville|FR40303265045/i;
 const ELSEWHERE = /611223344|1971-05-17|zq77|xylo|wisteria|brokemirror/i;
 
 async function clientWithAPast() {
@@ -22,6 +22,7 @@ async function clientWithAPast() {
     lastName: 'Quenneville',
     email: 'xylo@example.test',
     licenceNumber: 'ZQ-77',
+    legalId: 'FR40303265045',
   };
   const more = { notes: 'Wisteria lane', externalId: 'plat-9001', doNotRent: { reason: 'Brokemirror' } };
   const twin = await owner.send<{ id: string }>(

@@ -58,6 +58,23 @@ describe('suspected duplicates', () => {
 });
 
 describe('merging', () => {
+  test('an expiry stays with its licence, and a legal ID with its company', async () => {
+    const owner = await server.newOwner();
+    const theirs = { licenceExpiry: '2035-01-31', legalId: 'FR40303265045' };
+    const a = await owner.addClient({ licenceNumber: 'OLD-1', company: 'Acme' });
+    const b = await owner.addClient({ licenceNumber: 'NEW-2', company: 'Mistral', ...theirs });
+    expect(await owner.get(`/clients/${a.id}/merge-preview?otherId=${b.id}`)).toMatchObject({
+      choices: ['company', 'legalId', 'licenceNumber', 'licenceExpiry'],
+      values: { licenceExpiry: null, legalId: null },
+    });
+    const { client, mergeId } = await merge(owner, a.id, b.id, { licenceNumber: 'NEW-2' });
+    expect(client).toMatchObject({ licenceExpiry: '2035-01-31', company: 'Acme', legalId: null });
+
+    await undo(owner, mergeId);
+    await owner.patch(`/clients/${a.id}`, { licenceNumber: 'new 2', company: null });
+    expect((await merge(owner, a.id, b.id)).client).toMatchObject(theirs);
+  });
+
   test('gives what its preview shows: all history, both notes, the mark and the platform id', async () => {
     const { owner, a, b, invoice } = await twoRecords();
     const preview = mergePreviewSchema.parse(await owner.get(`/clients/${a}/merge-preview?otherId=${b}`));

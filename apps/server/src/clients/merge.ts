@@ -93,9 +93,8 @@ export async function mergeClients(tx: Write, id: string, { otherId, values }: M
   const [kept, other] = await bothRecords(tx, id, otherId);
   const before = mergedStateOf(kept);
   const after: MergedState = {
-    ...mergedValues(kept, other),
     notes: joinNotes(kept.notes, other.notes),
-    ...values,
+    ...mergedValues(kept, other, values),
     externalId: kept.externalId ?? other.externalId,
     archived: kept.archived === 1 && other.archived === 1,
     doNotRent: kept.doNotRent ?? other.doNotRent,

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { TABLE_LIMITS } from '@fleet/domain';
@@ -25,13 +26,23 @@ function decode(bytes: Buffer): string {
   return iconv.decode(bytes, unicode?.name ?? 'windows-1252');
 }
 
+// What the accents of Excel's “CSV (MS-DOS)” and “CSV (Macintosh)” become inside a word: `LefŠvre`, `Andr‚a`.
+const MISREAD_ACCENT = /[A-Za-z][‚ƒ‡ˆ‰][a-z]|[a-z][ŠŽ]/;
+
+const lineAt = (text: string, index: number) => text.slice(0, index).replace(/[^\n]+/g, '').length + 1;
+
 export function csvText(bytes: Buffer): string {
   const text = decode(bytes).replace(/\r\n?/g, '\n');
   const garbled = /[\0\ufffd]/.exec(text);
   if (garbled) {
-    const line = text.slice(0, garbled.index).replace(/[^\n]+/g, '').length + 1;
     throw unreadableFile(
-      `Line ${line} has a character that is not text: the file is damaged, or is not a spreadsheet. Save the list as .xlsx or “CSV UTF-8”.`,
+      `Line ${lineAt(text, garbled.index)} has a character that is not text: the file is damaged, or is not a spreadsheet. Save the list as .xlsx or “CSV UTF-8”.`,
+    );
+  }
+  const misread = !isUtf8(bytes) && MISREAD_ACCENT.exec(text);
+  if (misread) {
+    throw unreadableFile(
+      `The accents on line ${lineAt(text, misread.index)} cannot be read: the file seems saved for MS-DOS or an old Mac. Save the list as .xlsx or “CSV UTF-8”.`,
     );
   }
   return text;

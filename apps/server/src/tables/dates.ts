@@ -10,7 +10,7 @@ export interface Moment {
 }
 
 /** How a cell reads in each order; null where it is no date. */
-export type DateReadings = Record<DateOrder, Moment | null>;
+type DateReadings = Record<DateOrder, Moment | null>;
 
 const NO_DATE: DateReadings = { dmy: null, mdy: null };
 const MOST_CHARACTERS = 60;

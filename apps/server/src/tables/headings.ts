@@ -28,7 +28,7 @@ const keysOfHeading = (heading: string) => [
 const keysOfField = (field: TableField): string[] => [field.label, ...field.headings].map(headingKey);
 
 /** Each field's column. A field whose heading stands over two columns gets none, and is `twice`. */
-export function recogniseHeadings(headings: readonly string[], fields: readonly TableField[]) {
+function recogniseHeadings(headings: readonly string[], fields: readonly TableField[]) {
   const columns = new Map<string, number>();
   const twice = new Set<string>();
   const keys = headings.map(keysOfHeading);

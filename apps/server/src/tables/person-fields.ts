@@ -27,8 +27,12 @@ export type PersonKey = (typeof PERSON_FIELDS)[number]['key'];
 
 const isCapitals = (word: string) => /\p{Lu}{2}/u.test(word) && word === word.toUpperCase();
 
+// Only before two more words: in `M. Dupont` it may be all there is of the first name.
+const TITLE = /^(m\.|(mr|mrs|ms|miss|dr|mme|mlle|monsieur|madame)\.?)\s+(?=\S+\s+\S)/i;
+
 /** `Dupont, Jean` and `DUPONT Jean` have the last name first; otherwise the first word is the first name. */
-export function splitName(fullName: string, lastNameFirst = false): PersonName {
+export function splitName(written: string, lastNameFirst = false): PersonName {
+  const fullName = written.replace(TITLE, '');
   const [beforeComma = '', afterComma] = fullName.split(/,(.*)/s).map((part) => part.trim());
   // In `Sam, Jr C.` the comma belongs to the first name.
   if (afterComma && !/^[js]r\b/i.test(afterComma)) return { firstName: afterComma, lastName: beforeComma };

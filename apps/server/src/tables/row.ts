@@ -19,7 +19,8 @@ export interface Reading {
   thisYear: number;
 }
 
-const NOTHING = /^(#?n\/a|null|[-–—?])$/i;
+// With the errors that a spreadsheet shows in place of a value, in English and French.
+const NOTHING = /^(#?n\/a|#(ref!|value!|valeur!|name\?|nom\?|div\/0!)|null|[-–—?])$/i;
 const YEARS_AHEAD = 50;
 const GROUPED_DIGITS = /^\d{1,3}([.,]\d{3})+$/;
 

@@ -1,10 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { TABLE_LIMITS } from '@fleet/domain';
 import { strFromU8, Unzip, UnzipInflate } from 'fflate';
-import readXlsxFile from 'read-excel-file/node';
 import { Refusal } from '../errors';
-import type { Cell, Grid } from './cells';
 import { tooLargeUnpacked, tooManyCells, tooManyColumns, tooManyRows, unreadableFile } from './refusals';
+import { readSheets, type Sheet } from './sheet-thread';
 
 const startsWith = (bytes: Buffer, hex: string) => bytes.toString('hex', 0, hex.length / 2) === hex;
 
@@ -71,18 +70,10 @@ async function checkSize(bytes: Buffer): Promise<void> {
   if (sheets.reduce((cells, sheet) => cells + sheet.cells, 0) > TABLE_LIMITS.cells) throw tooManyCells();
 }
 
-function toCell(value: unknown): Cell {
-  if (typeof value === 'number') return value;
-  // A time is stored as a fraction of a day, which can fall just short of its second.
-  if (value instanceof Date) return new Date(Math.round(value.getTime() / 1000) * 1000);
-  return String(value ?? '');
-}
-
-export async function workbookSheets(bytes: Buffer): Promise<{ name: string; grid: Grid }[]> {
+export async function workbookSheets(bytes: Buffer): Promise<Sheet[]> {
   try {
     await checkSize(bytes);
-    const sheets = await readXlsxFile(bytes);
-    return sheets.map(({ sheet, data }) => ({ name: sheet, grid: data.map((row) => row.map(toCell)) }));
+    return await readSheets(bytes);
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw unreadableFile('This file is damaged, or is not an Excel workbook. Save it again as .xlsx or CSV.');

@@ -20,7 +20,7 @@ const reasons = z.array(z.enum(DUPLICATE_REASONS));
 const ids = z.tuple([id, id]);
 
 /** The older record comes first. */
-export const duplicatePairSchema = z.object({ ids, reasons, clients: z.tuple([clientSchema, clientSchema]) });
+const duplicatePairSchema = z.object({ ids, reasons, clients: z.tuple([clientSchema, clientSchema]) });
 export type DuplicatePair = z.infer<typeof duplicatePairSchema>;
 
 export const duplicatesQuery = pageQuery.extend({ clientId: id.optional() });
@@ -43,7 +43,7 @@ export const similarQuery = z.object({
 });
 export type SimilarQuery = z.infer<typeof similarQuery>;
 
-export const similarClientSchema = z.object({ client: clientSchema, reasons });
+const similarClientSchema = z.object({ client: clientSchema, reasons });
 export type SimilarClient = z.infer<typeof similarClientSchema>;
 export const similarClientsSchema = z.object({ items: z.array(similarClientSchema) });
 

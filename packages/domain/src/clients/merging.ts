@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { compactKey } from '../folding';
 import { id, instant } from '../schemas/fields';
 import { clientFields, clientSchema, clientTotalsSchema, type ClientFields } from './schemas';
 
@@ -37,7 +38,7 @@ export const mergePreviewSchema = z.object({
   other: clientSchema,
   /** What the merge keeps unless `values` says otherwise. */
   values: choosableFields,
-  /** The fields that both records fill, differently. */
+  /** The fields on which the two records disagree. */
   choices: z.array(z.enum(MERGE_FIELDS)),
   notes: z.string(),
   totals: clientTotalsSchema,
@@ -45,7 +46,7 @@ export const mergePreviewSchema = z.object({
 });
 export type MergePreview = z.infer<typeof mergePreviewSchema>;
 
-export const clientMergeSchema = z.object({
+const clientMergeSchema = z.object({
   id,
   clientId: id,
   otherId: id,
@@ -59,24 +60,40 @@ export type ClientMerge = z.infer<typeof clientMergeSchema>;
 export const clientMergesSchema = z.object({ items: z.array(clientMergeSchema) });
 
 export const undoneMergeSchema = z.object({ client: clientSchema, other: clientSchema });
-export type UndoneMerge = z.infer<typeof undoneMergeSchema>;
+
+type Subjects = Pick<MergeValues, 'company' | 'licenceNumber'>;
+
+/** What a detail describes. One licence's expiry must not land on another, nor one company's legal ID. */
+export const SUBJECT_OF: Partial<Record<string, keyof Subjects>> = {
+  legalId: 'company',
+  licenceExpiry: 'licenceNumber',
+};
+
+export function describesAnother(field: string, ...records: [Subjects, Subjects]): boolean {
+  const subject = SUBJECT_OF[field];
+  const [a, b] = records.map((record) => subject && compactKey(record[subject] ?? ''));
+  return Boolean(a && b) && a !== b;
+}
 
 export const mergeChoices = (kept: MergeValues, other: MergeValues): MergeField[] =>
-  MERGE_FIELDS.filter((field) => kept[field] && other[field] && kept[field] !== other[field]);
+  MERGE_FIELDS.filter(
+    (field) =>
+      kept[field] !== other[field] && ((kept[field] && other[field]) || describesAnother(field, kept, other)),
+  );
 
-/** The surviving record's values, with its blanks filled from the other. */
-export const mergedValues = (kept: MergeValues, other: MergeValues): MergeValues => ({
-  firstName: kept.firstName,
-  lastName: kept.lastName,
-  company: kept.company ?? other.company,
-  legalId: kept.legalId ?? other.legalId,
-  email: kept.email ?? other.email,
-  phone: kept.phone ?? other.phone,
-  address: kept.address ?? other.address,
-  birthDate: kept.birthDate ?? other.birthDate,
-  licenceNumber: kept.licenceNumber ?? other.licenceNumber,
-  licenceExpiry: kept.licenceExpiry ?? other.licenceExpiry,
-});
+/** The chosen values, and else the surviving record's, with its blanks filled from the other. */
+export function mergedValues(
+  kept: MergeValues,
+  other: MergeValues,
+  chosen: Partial<MergeValues> = {},
+): MergeValues {
+  function valueOf(field: MergeField) {
+    if (!describesAnother(field, kept, other)) return kept[field] ?? other[field];
+    return describesAnother(field, { ...kept, ...chosen }, other) ? kept[field] : other[field];
+  }
+  const values = Object.fromEntries(MERGE_FIELDS.map((field) => [field, valueOf(field)])) as MergeValues;
+  return { ...values, ...chosen };
+}
 
 export const joinNotes = (kept: string, other: string): string =>
   kept === other ? kept : [kept, other].filter(Boolean).join('\n\n');

@@ -12,7 +12,7 @@ export interface Suspect {
   birthDate: string | null;
 }
 
-export interface SuspectedPair<Person extends Suspect> {
+interface SuspectedPair<Person extends Suspect> {
   /** In the order in which they were given. */
   people: [Person, Person];
   reasons: DuplicateReason[];

@@ -3,7 +3,7 @@ import { fold, hasEveryWord } from '../folding';
 import { fullName } from './matching';
 import type { Client } from './schemas';
 
-export type Searchable = Pick<
+type Searchable = Pick<
   Client,
   'firstName' | 'lastName' | 'company' | 'email' | 'phone' | 'licenceNumber' | 'plateKeys'
 >;

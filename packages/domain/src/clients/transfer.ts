@@ -17,7 +17,7 @@ export type ClientRowOutcome = (typeof CLIENT_ROW_OUTCOMES)[number];
 
 export const MOST_ROWS_LISTED = 1000;
 
-export const clientImportRowSchema = z.object({
+const clientImportRowSchema = z.object({
   line: z.int(),
   name: z.string(),
   outcome: z.enum(CLIENT_ROW_OUTCOMES),

@@ -22,7 +22,7 @@ export type ClientWarning = z.infer<typeof clientWarningSchema>;
 export const clientWarningsQuery = z.object({ end: instant.optional() });
 export const clientWarningsSchema = z.object({ items: z.array(clientWarningSchema) });
 
-export interface WarningContext {
+interface WarningContext {
   timeZone: string;
   now?: number;
   /** The end of the rental being booked or started. */

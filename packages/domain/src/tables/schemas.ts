@@ -11,11 +11,11 @@ export const TABLE_LIMITS = {
   cells: 5_000_000,
 } as const;
 
-export const DATE_ORDERS = ['dmy', 'mdy'] as const;
+const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** For each field: its column, by position from 0 or by heading, or null to leave the field out. */
-export const tableMappingSchema = z.record(
+const tableMappingSchema = z.record(
   text(),
   z.union([wholeNumber(0, TABLE_LIMITS.columns - 1), text(TEXT_LIMITS.line), z.null()]),
   'Give an object with a column for each field.',

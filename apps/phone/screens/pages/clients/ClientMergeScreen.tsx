@@ -1,6 +1,7 @@
 import {
   CLIENT_FIELD_LABELS,
   fullName,
+  SUBJECT_OF,
   type MergeField,
   type MergePreview,
   type MergeResult,
@@ -37,7 +38,7 @@ function Comparison({ preview }: { preview: MergePreview }) {
   const [sides, setSides] = useState<Partial<Record<MergeField, Side>>>({});
   const [busy, setBusy] = useState(false);
   const { client, other, choices } = preview;
-  const sideOf = (field: MergeField) => sides[field] ?? 'client';
+  const sideOf = (field: MergeField) => sides[field] ?? sides[SUBJECT_OF[field] ?? field] ?? 'client';
   const chosen = Object.fromEntries(choices.map((field) => [field, preview[sideOf(field)][field]]));
 
   async function merge() {
@@ -71,7 +72,7 @@ function Comparison({ preview }: { preview: MergePreview }) {
               <MergeChoice
                 key={field}
                 label={CLIENT_FIELD_LABELS[field]}
-                textOf={(side) => fieldText(preview[side], field, format)}
+                textOf={(side) => fieldText(preview[side], field, format) || 'None'}
                 chosen={sideOf(field)}
                 onChoose={(side) => setSides({ ...sides, [field]: side })}
               />

@@ -23,6 +23,8 @@ export const CLIENT_COLUMNS = [
   { key: 'city', label: 'City', headings: ['Town', 'Ville', 'Commune'] },
   { key: 'notes', label: 'Notes',
     headings: ['Note', 'Comments', 'Comment', 'Remarks', 'Remarques', 'Remarque', 'Commentaires', 'Commentaire', 'Observations'] },
+  { key: 'doNotRent', label: 'Do not rent', headings: ['Blacklisted', 'Banned', 'Ne pas louer', 'Liste noire'] },
+  { key: 'archived', label: 'Archived', headings: ['Archivé'] },
 ] as const satisfies readonly TableField[];
 
 export type ClientColumn = (typeof CLIENT_COLUMNS)[number]['key'];

@@ -11,12 +11,13 @@ import { letOthersRun } from '../../db/batches';
 import type { Scope, Write } from '../../db/scope';
 import type { Secrets } from '../../storage/secrets';
 import { readTable } from '../../tables';
+import { markColumn } from '../clients';
 import { clientColumns, clientFieldsOf, newClientRow } from '../rows';
 import { CLIENT_COLUMNS } from './columns';
 import { FILLABLE, ImportPlan, type Changes, type Decision, type RecordState } from './plan';
 import { readPeople, unpack, type PackedLines, type Person, type PersonLine } from './read-people';
 
-export interface ClientFile {
+interface ClientFile {
   layout: TableLayout;
   lines: PackedLines;
 }
@@ -81,14 +82,21 @@ export const previewImport = async (scope: Scope, secrets: Secrets, file: Client
 
 /** Plans against the clients as they are inside the transaction, so an edit made since the preview is kept. */
 export async function applyImport(tx: Write, secrets: Secrets, file: ClientFile): Promise<Receipt> {
+  const mark = (reason?: string | null) => markColumn(tx, reason ? { reason } : undefined);
   return decideLines(await planFor(tx, secrets), file, async ({ created, filled, rows }) => {
     await tx.insert(
       'clients',
-      created.map(({ id, person }) => newClientRow(tx, id, { ...CLIENT_DEFAULTS, ...person })),
+      created.map(({ id, person: { doNotRent, ...fields } }) => ({
+        ...newClientRow(tx, id, { ...CLIENT_DEFAULTS, ...fields }),
+        ...mark(doNotRent),
+      })),
     );
-    for (const { id, values } of filled) {
+    for (const {
+      id,
+      values: { doNotRent, ...values },
+    } of filled) {
       const fields = { ...clientFieldsOf(await tx.get('clients', id)), ...values };
-      await tx.patch('clients', id, clientColumns(tx, fields));
+      await tx.patch('clients', id, { ...clientColumns(tx, fields), ...mark(doNotRent) });
     }
     await tx.insert('importedClientRows', rows);
   });
@@ -100,14 +108,14 @@ const MATCHED_BY = {
   phone: 'Same name and phone',
   email: 'Same name and e-mail',
 };
-const LABELS = { ...CLIENT_FIELD_LABELS, notes: 'Notes' };
+const LABELS = { ...CLIENT_FIELD_LABELS, notes: 'Notes', doNotRent: 'The do-not-rent mark' };
 
 function reasonFor({ outcome, matchedBy, sameAsLine, filled }: Decision, line: PersonLine): string | null {
   if ('problem' in line) return line.problem;
   if (outcome === 'skipped') return 'This client was erased, and an old list does not bring them back.';
   if (!matchedBy) return null;
   const match = `${MATCHED_BY[matchedBy]} as ${sameAsLine ? `line ${sameAsLine}` : 'a client you have'}.`;
-  const added = filled?.map((key) => LABELS[key].toLowerCase()).join(', ');
+  const added = filled?.map((key) => LABELS[key].replace(/^./, (first) => first.toLowerCase())).join(', ');
   return `${match} ${added ? `Adds: ${added}.` : 'Nothing to add.'}`;
 }
 

@@ -8,6 +8,7 @@ import {
   type Client,
 } from '@fleet/domain';
 import { formWith, type Caller } from '@fleet/stand-ins/api';
+import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import { xlsxFile } from '../../tables/testing/files';
@@ -135,6 +136,40 @@ describe('importing', () => {
     expect(await itemsAt(owner, '/clients')).toHaveLength(3);
   });
 
+  test('a known client takes no expiry of another licence, nor the SIRET of another company', async () => {
+    const owner = await server.newOwner();
+    const { id } = await owner.addClient({ phone: '0612345678', licenceNumber: 'OLD-1', company: 'Acme' });
+    const fileWith = (licence, company) =>
+      `Nom;Prénom;Tél;Permis;Validité;Société;SIRET\nDupont;Jean;0612345678;${licence};31/01/2035;${company};303 265 045 00014`;
+    expect(await importFile(owner, fileWith('NEW-2', 'Mistral'))).toMatchObject({ imported: 0, updated: 0 });
+    await importFile(owner, fileWith('old 1', 'ACME'));
+    expect(await owner.get(`/clients/${id}`)).toMatchObject({
+      licenceExpiry: '2035-01-31',
+      legalId: '303 265 045 00014',
+    });
+  });
+
+  test('a do-not-rent mark and the archive are not lost on the way in', async () => {
+    const owner = await server.newOwner();
+    await owner.addClient({ phone: '0612345678' });
+    const rows = ['M. Jean Dupont;0612345678;OUI;', 'Mme LEE Ann;;non;oui', '#REF!;0611111111;;'];
+    const file = ['Client;Tél;Liste noire;Archivé', ...rows].join('\n');
+    expect(await importFile(owner, file)).toMatchObject({ imported: 1, updated: 1, skipped: 1 });
+    expect(await importFile(owner, file)).toMatchObject({ imported: 0, updated: 0 });
+    expect(await itemsAt(owner, '/clients?archived=true')).toMatchObject([
+      { lastName: 'Dupont', archived: false, doNotRent: { by: owner.email } },
+      { firstName: 'Ann', archived: true, doNotRent: null },
+    ]);
+  });
+
+  test.each(['cp850', 'macroman'])(
+    'a CSV in %s is refused rather than saved with wrong letters',
+    async (encoding) => {
+      const file = iconv.encode('First name;Last name\nZoé;Guérin\nAndré;Roux', encoding);
+      expect(JSON.stringify(await refusal(await server.newOwner(), file))).toMatch(/accents on line 2/);
+    },
+  );
+
   test('a long file is counted whole and listed in part; one past a limit is refused', async () => {
     const owner = await server.newOwner();
     const fileOf = (rows: number) =>
@@ -165,10 +200,11 @@ describe('exporting the list', () => {
       licenceNumber: '001234567890',
       birthDate: '1980-02-01',
       legalId: '81234567800019',
+      doNotRent: { reason: 'Never paid' },
     },
   ];
   const details = (clients: Client[]) =>
-    clients.map((client) => [mergedValues(client, client), client.notes]);
+    clients.map((client) => [mergedValues(client, client), client.notes, client.doNotRent?.reason]);
 
   test.each([
     ['FR', ';', '120,00'],

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  describesAnother,
   fold,
   MERGE_FIELDS,
   PersonIndex,
@@ -11,7 +12,7 @@ import {
 import type { ClientRow } from '../tables';
 import type { Person } from './read-people';
 
-export const FILLABLE = [...MERGE_FIELDS, 'notes'] as const;
+export const FILLABLE = [...MERGE_FIELDS, 'notes', 'doNotRent'] as const;
 type FillableField = (typeof FILLABLE)[number];
 
 export type RecordState = Pick<ClientRow, 'id' | 'mergedIntoId' | 'erased'>;
@@ -19,6 +20,7 @@ export type RecordState = Pick<ClientRow, 'id' | 'mergedIntoId' | 'erased'>;
 /** Only what matching needs, since every client of the business is held at once. */
 interface Known extends Identity, RecordState {
   birthDate: string | null;
+  company: string | null;
   /** A bit for each `FILLABLE` field that is empty. */
   blanks: number;
   /** The line of this file that creates them. */
@@ -28,7 +30,7 @@ interface Known extends Identity, RecordState {
 const bitOf = (key: FillableField) => 1 << FILLABLE.indexOf(key);
 
 function knownOf(person: Person, { id, mergedIntoId, erased }: RecordState, line?: number): Known {
-  const { firstName, lastName, email, phone, licenceNumber, birthDate } = person;
+  const { firstName, lastName, email, phone, licenceNumber, birthDate, company } = person;
   const blanks = FILLABLE.reduce((bits, key) => (person[key] ? bits : bits | bitOf(key)), 0);
   return {
     id,
@@ -40,6 +42,7 @@ function knownOf(person: Person, { id, mergedIntoId, erased }: RecordState, line
     phone,
     licenceNumber,
     birthDate,
+    company,
     blanks,
     line,
   };
@@ -144,7 +147,9 @@ export class ImportPlan {
 
   private fillBlanks(known: Known, person: Person, matchedBy: Decision['matchedBy']): Decision {
     if (known.erased) return { outcome: 'skipped', clientId: null };
-    const filled = FILLABLE.filter((key) => known.blanks & bitOf(key) && person[key]);
+    const filled = FILLABLE.filter(
+      (key) => known.blanks & bitOf(key) && person[key] && !describesAnother(key, known, person),
+    );
     const decision = { clientId: known.id, matchedBy, sameAsLine: known.line };
     if (filled.length === 0) return { ...decision, outcome: 'unchanged' };
 
@@ -153,7 +158,8 @@ export class ImportPlan {
       values: Object.fromEntries(filled.map((key) => [key, person[key]])),
     });
     for (const key of filled) known.blanks &= ~bitOf(key);
-    for (const key of ['email', 'phone', 'licenceNumber', 'birthDate'] as const) known[key] ??= person[key];
+    for (const key of ['email', 'phone', 'licenceNumber', 'birthDate', 'company'] as const)
+      known[key] ??= person[key];
     this.byIdentifier.add(known);
     return { ...decision, outcome: 'updated', filled };
   }

@@ -1,12 +1,18 @@
-import { clientFields, fullName, normalisePhone, type ClientFields } from '@fleet/domain';
+import { clientFields, field, fullName, normalisePhone, type ClientFields } from '@fleet/domain';
 import { readInBatches } from '../../db/batches';
 import { CellProblem, nameInRow, type Table, type TableRow } from '../../tables';
 import { CLIENT_COLUMNS, type ClientColumn } from './columns';
 
-export type Person = Omit<ClientFields, 'externalId' | 'archived'>;
+export type Person = Omit<ClientFields, 'externalId' | 'archived'> & {
+  /** The reason for the mark. */
+  doNotRent: string | null;
+  archived?: boolean;
+};
 export type PersonLine = { line: number; name: string } & ({ person: Person } | { problem: string });
 
-const personSchema = clientFields.omit({ externalId: true, archived: true });
+const personSchema = clientFields
+  .omit({ externalId: true })
+  .extend({ doNotRent: field.text(field.TEXT_LIMITS.line).nullable() });
 const MOST_NAME_SHOWN = 120;
 const ROUNDED_BY_EXCEL = /^\d([.,]\d+)?E\+\d+$/i;
 
@@ -22,6 +28,16 @@ function identifierIn(
 function addressIn(row: TableRow<ClientColumn>): string {
   const town = [row.text('postcode'), row.text('city')].filter(Boolean).join(' ');
   return [row.text('address'), town].filter(Boolean).join(', ');
+}
+
+const YES = /^(y|yes|oui|true|vrai|x|1)$/i;
+const NO = /^(n|no|non|false|faux|0)$/i;
+
+/** The column holds a reason, as our own export does, or only yes and no. */
+function markIn(row: TableRow<ClientColumn>): string | null {
+  const text = row.text('doNotRent');
+  if (!text || NO.test(text)) return null;
+  return YES.test(text) ? 'Marked in an imported list.' : text;
 }
 
 const oneLine = (text: string) => text.replace(/\s+/g, ' ');
@@ -41,13 +57,15 @@ function personIn(
     lastName: oneLine(name.lastName),
     company: row.text('company'),
     legalId: identifierIn(row, 'legalId'),
-    email: row.text('email'),
+    email: row.text('email')?.replace(/^mailto:/i, '') ?? null,
     phone: identifierIn(row, 'phone'),
     address: addressIn(row),
     birthDate: row.day('birthDate'),
     licenceNumber: identifierIn(row, 'licenceNumber'),
     licenceExpiry: row.day('licenceExpiry'),
     notes: row.text('notes') ?? '',
+    doNotRent: markIn(row),
+    archived: YES.test(row.text('archived') ?? ''),
   });
   if (data) return { ...data, phone: data.phone && normalisePhone(data.phone, country) };
   const [issue] = error.issues;
