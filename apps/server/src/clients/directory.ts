@@ -84,6 +84,14 @@ const LEAST_WEIGHT = 100;
 
 const directoriesByConnection = new WeakMap<object, LRUCache<string, Directory>>();
 
+const MOST_BESIDE_A_HUGE_FILE = 50_000;
+
+/** Very many clients and a huge file do not fit in memory together. The next search reads them again. */
+export function makeRoomForHugeFile(scope: Scope): void {
+  const directories = directoriesByConnection.get(scope.unscoped);
+  if (directories && directories.calculatedSize > MOST_BESIDE_A_HUGE_FILE) directories.clear();
+}
+
 export async function directoryOf(scope: Scope): Promise<Directory> {
   const directories =
     directoriesByConnection.get(scope.unscoped) ??

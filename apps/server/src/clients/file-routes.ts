@@ -7,7 +7,8 @@ import {
 } from '@fleet/domain';
 import type { Api } from '../http/api';
 import { Download } from '../http/transfers';
-import { inTurnIfLarge } from '../tables';
+import { inTurnIfLarge, isHuge } from '../tables';
+import { makeRoomForHugeFile } from './directory';
 import { clientExportSchema, exportClient, exportClientList } from './export';
 import { applyImport, presentImport, previewImport, readClientFile } from './import/import-clients';
 import { clientStatement } from './statement';
@@ -47,6 +48,7 @@ export function clientFileRoutes(api: Api): void {
       inTurnIfLarge(upload.file, async () => {
         const scope = api.guard.scopeOf(request);
         const { dryRun = false, ...options } = upload.fields;
+        if (isHuge(upload.file)) makeRoomForHugeFile(scope);
         const file = await readClientFile(scope, upload.file, options);
         const receipt = dryRun
           ? await previewImport(scope, secrets, file)

@@ -101,7 +101,11 @@ function mapColumns(found: string[], lines: Line[], fields: readonly TableField[
   if (doubled[0])
     throw needsMapping(`More than one column is headed ${labels(doubled)}. Choose one.`, layout);
   const missing = fields.filter((field) => isRequired(field, indexes) && !indexes.has(field.key));
-  if (missing[0]) throw needsMapping(`No column was recognised for ${labels(missing)}. Choose it.`, layout);
+  if (missing[0])
+    throw needsMapping(
+      `No column was recognised for ${labels(missing)}. Choose ${missing[1] ? 'them' : 'it'}.`,
+      layout,
+    );
 
   const columns = new Map<string, Column>();
   for (const field of fields) {

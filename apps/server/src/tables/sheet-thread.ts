@@ -5,6 +5,7 @@ import { Worker } from 'node:worker_threads';
 import { letOthersRun } from '../db/batches';
 import { takingTurns } from '../turns';
 import type { Cell, Grid } from './cells';
+import { collectGarbage, isHuge } from './large-files';
 
 // Source text, since the server is built into one file. Each row is let go as it is packed.
 const PROGRAM = `
@@ -31,6 +32,7 @@ interface PackedSheet {
 const inTurn = takingTurns();
 
 async function packedSheets(bytes: Buffer): Promise<PackedSheet[]> {
+  if (isHuge(bytes)) collectGarbage();
   const worker = new Worker(PROGRAM, {
     eval: true,
     execArgv: [],
