@@ -3,12 +3,17 @@ const { palette } = require('./theme/palette');
 
 const px = (size) => `${size}px`;
 
+// Each of these, used or not, has a browser set variables on every element, which slows every frame.
+const UNUSED_UTILITIES = [
+  ...['backdropFilter', 'borderSpacing', 'boxShadow', 'contain', 'filter', 'fontVariantNumeric'],
+  ...['gradientColorStops', 'ringWidth', 'scrollSnapType', 'touchAction'],
+];
+
 module.exports = {
   content: { relative: true, files: ['./App.tsx', './{components,navigation,screens,theme}/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Otherwise a browser sets some fifty variables on every element.
-  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: Object.fromEntries(UNUSED_UTILITIES.map((name) => [name, false])),
   theme: {
     extend: {
       colors: palette,
