@@ -30,11 +30,7 @@ export function Select({
       dropdownIconColor={palette.muted}
       itemStyle={{ color: palette.ink, fontSize: 17 }}
       style={Platform.select<TextStyle>({
-        web: {
-          ...browserFieldStyle({ invalid, disabled }),
-          paddingRight: 40,
-          ...{ textOverflow: 'ellipsis' },
-        },
+        web: { ...browserFieldStyle({ invalid, disabled }), paddingRight: 40 },
         android: { color: palette.ink },
       })}
     >
