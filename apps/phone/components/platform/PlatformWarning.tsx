@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/kit/Icon';
+import { Notice } from '@/components/kit/Notice';
 import { Text } from '@/components/kit/Text';
 import { useDialogs } from '@/components/kit/useDialogs';
 import { usePlatformStatus } from '@/hooks/usePlatformStatus';
@@ -14,7 +15,16 @@ export function PlatformWarning({ className }: { className?: string }) {
   const { navigate } = useNavigation();
   const { isOwner } = useSession();
   const { choose } = useDialogs();
-  const warning = usePlatformStatus()?.warning;
+  const { warning, syncing, lastSuccessAt } = usePlatformStatus() ?? {};
+  if (!warning && syncing && !lastSuccessAt)
+    return (
+      <View className={className}>
+        <Notice
+          icon="sync"
+          message="Importing from Getaround. Its first rentals show within three minutes."
+        />
+      </View>
+    );
   if (!warning) return null;
 
   const title = TITLES[warning.kind];

@@ -116,6 +116,9 @@ test('revenue and the other amounts come to what the platform paid, to the cent'
   getaround.addInvoice(refunded!.id, { driver_compensation: -9000 });
   getaround.addInvoice(beforeHistory.id, { damage_compensation: 40_000 });
   getaround.addInvoice(notStarted.id, { driver_rental_payment: 12_000 });
+  const unitemised = getaround.addRental(during(-6, -4));
+  getaround.giveBack(unitemised.id);
+  getaround.addInvoice(unitemised.id, {}, { total_price: 9000, charges: undefined });
   getaround.addInvoice(404, { driver_cancellation_fee: 2500 });
   await agency.sync();
   await expectEveryCent();

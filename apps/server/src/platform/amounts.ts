@@ -6,6 +6,7 @@ import {
   isEarning,
   isRevenueCharge,
   TRIP_PRICE,
+  UNITEMISED,
   type Finance,
   type Period,
 } from '@fleet/domain';
@@ -56,22 +57,27 @@ export async function keepPaymentsOn(tx: Write, bookingId: string): Promise<void
   }
 }
 
-/** By how much a booking's revenue falls short of the platform's figure. */
-function shortfallOf(booking: Booked, last: LastValues): Line {
-  const isInvoiced = last.charges.some(({ type }) => type === TRIP_PRICE);
-  const theirs = isInvoiced
-    ? totalOf(last.charges.filter(({ type }) => isRevenueCharge(type)))
-    : last.amountCents;
-  const cents = theirs - booking.priceCents - (last.includesVat ? booking.vatCents : 0);
-  return Math.abs(cents) <= 1
-    ? { type: 'vat_rounding', label: 'VAT rounding', cents }
-    : { type: 'price_difference', label: 'Difference from the prices kept here', cents };
+/** What stands between a booking's revenue and what the platform paid for the trip. */
+function differencesOf(booking: Booked, { charges, amountCents, includesVat }: LastValues): Line[] {
+  const has = (wanted: string) => charges.some(({ type }) => type === wanted);
+  const itemised = totalOf(charges.filter(({ type }) => isRevenueCharge(type)));
+  const theirs = has(TRIP_PRICE) ? itemised : amountCents;
+  const cents = theirs - booking.priceCents - (includesVat ? booking.vatCents : 0);
+  return [
+    Math.abs(cents) <= 1
+      ? { type: 'vat_rounding', label: 'VAT rounding', cents }
+      : { type: 'price_difference', label: 'Difference from the prices kept here', cents },
+    // An invoice that lists no charges is taken to hold the trip price, which must not show twice.
+    ...(has(UNITEMISED)
+      ? [{ type: UNITEMISED, label: chargeLabel(UNITEMISED), cents: itemised - theirs }]
+      : []),
+  ];
 }
 
 function linesOf(booking: Booked, last: LastValues): Line[] {
   const lines = last.charges.map((charge) => ({ ...charge, label: chargeLabel(charge.type) }));
   const others = lines.filter(({ type }) => !isRevenueCharge(type));
-  if (isEarning(booking.status)) return [...others, shortfallOf(booking, last)];
+  if (isEarning(booking.status)) return [...others, ...differencesOf(booking, last)];
 
   const which = booking.status === 'cancelled' ? 'cancelled' : 'unstarted';
   const uncounted = lines

@@ -24,8 +24,9 @@ export const whyUnavailable = ({ business }: Scope): string | null =>
 
 export async function readConnection(scope: Scope, { settings }: Services): Promise<PlatformConnection> {
   const connection = await loadConnection(scope);
-  const backlog =
-    connection.token && (await backlogOf(scope, settings.GETAROUND_RATE_PER_MIN, STAGE.historyList));
+  // After a refused token, requests stay queued but nothing carries on with them.
+  const carriesOn = connection.token !== null && connection.wakeAt !== null;
+  const backlog = carriesOn && (await backlogOf(scope, settings.GETAROUND_RATE_PER_MIN, STAGE.historyList));
   return {
     connected: connection.token !== null,
     autoSync: connection.autoSync === 1,

@@ -20,5 +20,6 @@ export function pageBy<Item>(
   };
 }
 
-/** Sorts as text, with the latest instant first. */
+/** Parts of a sort key, which is compared as text. */
+export const smallestFirst = (milliseconds: number): string => String(1e15 + milliseconds);
 export const latestFirst = (instant: number): string => String(9e14 - instant);

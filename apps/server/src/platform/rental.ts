@@ -1,5 +1,5 @@
 // The neutral shape that every source produces and that reconcile/ consumes.
-import { HOUR_MS, type Identity, type Period } from '@fleet/domain';
+import { fullName, HOUR_MS, type Identity, type Period, type PersonName } from '@fleet/domain';
 
 export interface PlatformCar {
   externalId: string | null;
@@ -93,5 +93,7 @@ export const UNNAMED_PERSON: PlatformPerson = {
   address: null,
   birthDate: null,
 };
+
+export const isUnnamed = (person: PersonName): boolean => fullName(person) === fullName(UNNAMED_PERSON);
 
 export const UNKNOWN_MAKE = 'Unknown';

@@ -25,7 +25,7 @@ const LABELS = new Map(
     ...REVENUE_CHARGES,
     ...CANCELLATION_CHARGES,
     [COMMISSION]: 'Commission',
-    [UNITEMISED]: 'Not itemised (may repeat the price)',
+    [UNITEMISED]: 'Not itemised',
     [CANCELLED_EARNINGS]: 'Earned on a cancelled rental',
     mileage_package_insurance: 'Mileage package insurance',
     driver_gas_refill_fee: 'Refuelling fee',

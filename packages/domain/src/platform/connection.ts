@@ -59,7 +59,7 @@ export const connectionSchema = z.object({
   lastWebhookAt: instant.nullable(),
   /** The sync under way. */
   runningSyncId: id.nullable(),
-  /** Rentals read so far, while an import that spans several runs is unfinished. */
+  /** Rentals read so far, while an unfinished import carries on by itself. */
   history: syncProgressSchema.nullable(),
   /** Why nothing can be imported, such as a currency other than the euro. */
   unavailable: z.string().nullable(),

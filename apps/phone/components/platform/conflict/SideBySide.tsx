@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks/useFormat';
 
 const ROOM_FOR_ONE_LINE = 360;
 
-function Side({ booking }: { booking: Booking }) {
+function Side({ booking, showsInvoice }: { booking: Booking; showsInvoice: boolean }) {
   const { navigate } = useNavigation();
   const format = useFormat();
   const { width } = useWindowDimensions();
@@ -18,7 +18,7 @@ function Side({ booking }: { booking: Booking }) {
     From: dayAndTime(booking.start),
     Until: dayAndTime(booking.end),
     Total: format.money(booking.totalIncVat),
-    ...(booking.invoice && { Invoice: booking.invoice.number }),
+    ...(showsInvoice && { Invoice: booking.invoice?.number ?? 'None' }),
   };
   return (
     <Pressable
@@ -27,7 +27,8 @@ function Side({ booking }: { booking: Booking }) {
       className="flex-1 basis-0 gap-2 rounded-[20px] border border-line bg-card p-3 active:bg-raised"
     >
       <SourceBadge booking={booking} />
-      <Text variant="strong" numberOfLines={1}>
+      {/* It takes up any spare height, so that a long name leaves the facts level. */}
+      <Text variant="strong" className="grow">
         {booking.clientName}
       </Text>
       {Object.entries(facts).map(([label, value]) => (
@@ -38,7 +39,7 @@ function Side({ booking }: { booking: Booking }) {
           </Text>
         </View>
       ))}
-      <View className="mt-auto pt-1">
+      <View className="pt-1">
         <StatusBadge booking={booking} />
       </View>
     </Pressable>
@@ -50,7 +51,7 @@ export function SideBySide({ pair }: { pair: readonly Booking[] }) {
   return (
     <View className="flex-row gap-2.5">
       {pair.map((booking) => (
-        <Side key={booking.id} booking={booking} />
+        <Side key={booking.id} booking={booking} showsInvoice={pair.some(({ invoice }) => invoice)} />
       ))}
     </View>
   );

@@ -48,7 +48,8 @@ export function StatusCard({ connection, link }: { connection: PlatformConnectio
       {connected && (syncing || history) && <ProgressBar progress={history ?? running} />}
       {connected && history && (
         <Text variant="caption">
-          Current and upcoming rentals come first, then older ones. It carries on with the app closed.
+          Getaround limits the pace, so rentals arrive in batches, current ones first. It carries on with the
+          app closed.
         </Text>
       )}
       {unavailable && <Notice kind="warning" message={unavailable} />}

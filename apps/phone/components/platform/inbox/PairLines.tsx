@@ -10,9 +10,7 @@ function Line({ booking }: { booking: Booking }) {
   return (
     <View>
       <View className="flex-row items-center gap-2">
-        <Text numberOfLines={1} className="flex-1">
-          {booking.clientName}
-        </Text>
+        <Text className="flex-1">{booking.clientName}</Text>
         <SourceBadge booking={booking} />
       </View>
       <Text variant="caption">{format.period(booking)}</Text>

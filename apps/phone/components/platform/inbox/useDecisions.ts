@@ -1,6 +1,5 @@
 import type { Review, ReviewOption, ReviewResolved } from '@fleet/domain';
 import { useState } from 'react';
-import { counted } from '@/components/clients/wording';
 import { useDialogs } from '@/components/kit/useDialogs';
 import { useOnline } from '@/hooks/useOnline';
 import { asApiError } from '@/services/api-error';
@@ -38,8 +37,7 @@ export function useDecisions(refresh: () => Promise<void>) {
 
   async function decide(review: Review, { choice, label, tone }: ReviewOption) {
     const danger = tone === 'danger';
-    const message =
-      review.count > 1 ? `This applies to ${counted(review.count, 'rental')}.` : review.explanation;
+    const message = review.explanation;
     const mustAsk = danger || review.count > 1;
     if (
       mustAsk &&

@@ -45,7 +45,7 @@ const MOST_REPLY_BYTES = 2_000_000;
 
 const TRY_LATER = 'Nothing was changed. Try again in a few minutes.';
 const TOKEN_REFUSED =
-  'Getaround refused the token. Ask your Getaround account manager for a new one, and enter it under Platform connection.';
+  'Getaround refused the token. Check that it was copied whole, or ask your Getaround account manager for a new one.';
 export const THROTTLED = `Getaround is limiting our requests. ${TRY_LATER}`;
 export const NOT_UNDERSTOOD = `Getaround’s answer could not be understood. ${TRY_LATER}`;
 

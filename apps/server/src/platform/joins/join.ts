@@ -37,7 +37,7 @@ export async function joinBookings(tx: Write, id: string, otherId: string): Prom
   const snapshot: JoinSnapshot = {
     kept,
     removed,
-    joined: joinedValues(kept, removed),
+    joined: joinedValues(kept, removed, ours),
     links: (await linkRowsOf(tx, [removed.id])).map(toLink),
     inspectionIds: (await attachedTo(tx, 'inspections', removed.id)).map((row) => row.id),
     invoiceIds: (await attachedTo(tx, 'invoices', removed.id)).map((row) => row.id),

@@ -177,6 +177,7 @@ test('a nameless file row under no platform is the likely twin of the rental wit
   expect((await agency.upload(file)).body).toMatchObject({ source: 'other', sourceKnown: false });
   await agency.sync();
   expect(await agency.owner.post('/platform/twins/confirm')).toMatchObject({ joined: 1 });
+  expect(await agency.bookings()).toMatchObject([{ clientName: expect.stringContaining('Camille') }]);
 });
 
 test('rentals past the most that one vehicle can hold wait for room, and do not fail the sync', async () => {

@@ -3,6 +3,7 @@ import { DAY_MS, fold, joinNotes, namesAgree, platformName, type PersonName } fr
 import type { BookingValues } from '../../bookings/tables';
 import type { Link } from '../links';
 import { furtherStatus, runsBackwards } from '../reconcile/three-way';
+import { isUnnamed } from '../rental';
 
 export interface Sourced extends BookingValues {
   /** Null when typed. */
@@ -32,8 +33,14 @@ export function whyNotJoinable(a: Sourced, b: Sourced): string | null {
   return null;
 }
 
-export function joinedValues(ours: BookingValues, theirs: BookingValues): BookingValues {
+export function joinedValues(
+  ours: BookingValues,
+  theirs: BookingValues,
+  ourClient: PersonName,
+): BookingValues {
   const { startAt, endAt, priceCents, vatBp, invoiceId } = ours.invoiceId ? ours : theirs;
+  // An invoice locks its client, and a file's nameless driver gives way to a real one.
+  const takesTheirClient = theirs.invoiceId !== null || (isUnnamed(ourClient) && !ours.invoiceId);
   const readings = {
     startMileage: ours.startMileage ?? theirs.startMileage,
     endMileage: ours.endMileage ?? theirs.endMileage,
@@ -42,8 +49,7 @@ export function joinedValues(ours: BookingValues, theirs: BookingValues): Bookin
     ...ours,
     ...{ startAt, endAt, priceCents, vatBp, invoiceId },
     ...(!runsBackwards(readings) && readings),
-    // An invoice locks its client.
-    clientId: theirs.invoiceId ? theirs.clientId : ours.clientId,
+    clientId: takesTheirClient ? theirs.clientId : ours.clientId,
     vehicleId: theirs.vehicleId,
     platform: theirs.platform,
     externalId: theirs.externalId,

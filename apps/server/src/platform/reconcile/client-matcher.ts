@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { fullName, isFullName, nameKey, namesAgree, PersonIndex, type ClientMatch } from '@fleet/domain';
-import { UNNAMED_PERSON, type PersonUpdate, type PlatformPerson, type PlatformRental } from '../rental';
+import { isFullName, nameKey, namesAgree, PersonIndex, type ClientMatch } from '@fleet/domain';
+import { isUnnamed, type PersonUpdate, type PlatformPerson, type PlatformRental } from '../rental';
 
 interface KnownClient extends PlatformPerson {
   id: string;
@@ -28,8 +28,6 @@ interface Match {
   client: KnownClient;
   by: ClientMatch;
 }
-
-const isUnnamed = (person: PlatformPerson) => fullName(person) === fullName(UNNAMED_PERSON);
 
 /** Stands for a person known by a full name and nothing else; null for anyone else. */
 export function nameHashOf(person: PlatformPerson): string | null {

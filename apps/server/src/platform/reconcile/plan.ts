@@ -100,7 +100,7 @@ function planNew(rental: PlatformRental, planning: Planning): RentalPlan {
     outcome: {
       externalId,
       outcome: 'imported',
-      reason: rental.note ?? (questions.length > 0 ? 'It waits for a decision under Review.' : null),
+      reason: rental.note ?? (questions.length > 0 ? 'It waits for a decision in the Inbox.' : null),
       bookingId: booking.id,
       summary: summaryOf(booking, planning.wording),
       changes: [],
@@ -151,7 +151,7 @@ function planUpdate(rental: PlatformRental, link: Link, ours: BookingRow, planni
   }
   const changed = changes.length > 0 || !isDeepStrictEqual(booking, { ...ours });
   const asks = questions.some((question) => !link.questions.includes(question));
-  const waiting = `What ${platformName(link.platform)} now says waits for a decision under Review.`;
+  const waiting = `What ${platformName(link.platform)} now says waits for a decision in the Inbox.`;
   return {
     change: changed ? { before: ours, after: booking } : undefined,
     changedLink: isDeepStrictEqual(changedLink, link) ? undefined : changedLink,

@@ -24,7 +24,7 @@ export interface Matter extends Pick<
   Review,
   'id' | 'kind' | 'bookingId' | 'clientId' | 'vehicleId' | 'otherId'
 > {
-  /** Later ones are listed first. */
+  /** Those nearest to today are listed first. */
   at: number;
   count?: number;
   bookingIds?: string[];

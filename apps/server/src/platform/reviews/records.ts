@@ -2,6 +2,7 @@
 import { DUPLICATE_REASON_LABELS, fullName } from '@fleet/domain';
 import { markNotTheSame, type OpenPair } from '../../clients/duplicates';
 import { mergeClients } from '../../clients/merge';
+import type { ClientRow } from '../../clients/tables';
 import type { Scope } from '../../db/scope';
 import { choice, type Matter } from './matter';
 
@@ -27,6 +28,12 @@ export async function vehicleMatters(scope: Scope): Promise<Matter[]> {
   }));
 }
 
+/** Enough to tell two namesakes apart. */
+function describe(client: ClientRow): string {
+  const bookings = `${client.bookingCount} booking${client.bookingCount === 1 ? '' : 's'}`;
+  return `${fullName(client)} (${[client.phone ?? client.email, bookings].filter(Boolean).join(', ')})`;
+}
+
 export const DUPLICATE_PREFIX = 'duplicate_';
 
 export const duplicateMatter = (scope: Scope, { ids, reasons }: OpenPair): Matter => ({
@@ -45,7 +52,7 @@ export const duplicateMatter = (scope: Scope, { ids, reasons }: OpenPair): Matte
     choice(['different', 'Different people', 'neutral'], (tx) => markNotTheSame(tx, ids)),
   ],
   words: async () => {
-    const names = (await scope.findAll('clients', ids)).map(fullName);
+    const names = (await scope.findAll('clients', ids)).map(describe);
     const shared = reasons.map((reason) => DUPLICATE_REASON_LABELS[reason].toLowerCase()).join(', ');
     return { title: 'Are these the same client?', explanation: `${names.join(' and ')}: ${shared}.` };
   },

@@ -1,6 +1,6 @@
 import { reviewPageSchema, type PlatformStatus, type ReviewPage } from '@fleet/domain';
 import { expect, test } from 'vitest';
-import { between, during, usePlatform } from '../testing/agency';
+import { between, during, inDays, usePlatform } from '../testing/agency';
 
 const { getaround, newAgency } = usePlatform();
 
@@ -131,4 +131,14 @@ test('a new driver is taken, unless the client was changed here too', async () =
   expect(await agency.reviews('disputed_field')).toMatchObject([
     { dispute: { ours: 'Jean Dupont', theirs: 'Camille Third' } },
   ]);
+});
+
+test('tomorrow’s double booking is listed before later and long past ones', async () => {
+  const agency = await newAgency();
+  const { id: car_id } = getaround.addCar();
+  for (const day of [20, 1, -9, 1, 20, -9]) getaround.addRental({ ...during(day, day + 1), car_id });
+  await agency.sync();
+  const startOf = new Map((await agency.bookings()).map(({ id, start }) => [id, start]));
+  const listed = (await agency.reviews('conflict')).map(({ bookingId }) => startOf.get(bookingId!));
+  expect(listed).toEqual([1, -9, 20].map(inDays));
 });

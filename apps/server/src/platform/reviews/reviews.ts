@@ -1,4 +1,5 @@
 import {
+  DAY_MS,
   REVIEW_KINDS,
   type PageQuery,
   type Review,
@@ -10,7 +11,7 @@ import { countDuplicates, openPairs } from '../../clients/duplicates';
 import { letOthersRun } from '../../db/batches';
 import type { Scope, Write } from '../../db/scope';
 import { invalid, Refusal } from '../../errors';
-import { latestFirst, pageBy } from '../in-memory-page';
+import { pageBy, smallestFirst } from '../in-memory-page';
 import { wordingOf, type Choice, type Matter } from './matter';
 import { overlapMatters } from './overlaps';
 import { questionMatters } from './questions';
@@ -96,8 +97,10 @@ async function present({
 
 export async function listReviews(scope: Scope, query: PageQuery): Promise<ReviewPage> {
   const matters = [...grouped(await importMatters(scope)), ...(await duplicateMatters(scope))];
+  // Counted from midnight, so that the order holds from one page to the next.
+  const today = scope.now - (scope.now % DAY_MS);
   const sortKey = ({ kind, at, id }: Matter) =>
-    REVIEW_KINDS.indexOf(kind).toString(36) + latestFirst(at) + id;
+    REVIEW_KINDS.indexOf(kind).toString(36) + smallestFirst(Math.abs(at - today)) + id;
   const { items, next } = pageBy(matters, sortKey, query);
   return { items: await Promise.all(items.map(present)), next, total: matters.length };
 }

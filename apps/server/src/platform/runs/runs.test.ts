@@ -48,6 +48,7 @@ test('everyone is warned of a refused token, and of a day without a sync', async
     error: expect.stringContaining('refused the token'),
   });
   expect(getaround.count()).toBe(1);
+  expect(await agency.connection()).toMatchObject({ history: null });
   expect(await staff.get('/platform/status')).toMatchObject({ warning: { kind: 'token_refused' } });
 
   await agency.connect();
