@@ -12,7 +12,10 @@ export const inTurnIfLarge = <Result>(file: Buffer, work: () => Promise<Result>)
 /** As a workbook, it can take over 200 MB to read. */
 export const isHuge = (file: Buffer): boolean => file.length >= HUGE_BYTES;
 
-/** V8 collects only when this thread needs room, and knows nothing of what another is about to take. */
+/**
+ * V8 collects only when this thread needs room, and knows nothing of what another is about to take.
+ * Threads started afterwards have `gc` as a global.
+ */
 export function collectGarbage(): void {
   setFlagsFromString('--expose-gc');
   runInNewContext('gc()');

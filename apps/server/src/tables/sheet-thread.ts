@@ -10,8 +10,9 @@ import { collectGarbage, isHuge } from './large-files';
 // Source text, since the server is built into one file. Each row is let go as it is packed.
 const PROGRAM = `
   const { serialize } = require('node:v8');
-  const { parentPort, workerData: { reader, bytes } } = require('node:worker_threads');
-  require(reader)(Buffer.from(bytes)).then((sheets) => {
+  const { parentPort, workerData: { reader, bytes, frugal } } = require('node:worker_threads');
+  if (frugal) setInterval(gc, 20).unref();
+  require(reader)(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)).then((sheets) => {
     for (const { sheet, data } of sheets) {
       const batches = [];
       while (data.length > 0) batches.push(serialize(data.splice(0, 1000)));
@@ -32,11 +33,13 @@ interface PackedSheet {
 const inTurn = takingTurns();
 
 async function packedSheets(bytes: Buffer): Promise<PackedSheet[]> {
-  if (isHuge(bytes)) collectGarbage();
+  // Unzipping leaves as much garbage as it gives, so the thread collects too.
+  const frugal = isHuge(bytes);
+  if (frugal) collectGarbage();
   const worker = new Worker(PROGRAM, {
     eval: true,
     execArgv: [],
-    workerData: { reader: createRequire(import.meta.url).resolve('read-excel-file/node'), bytes },
+    workerData: { reader: createRequire(import.meta.url).resolve('read-excel-file/node'), bytes, frugal },
     resourceLimits: { maxYoungGenerationSizeMb: 8 },
   });
   const sheets: PackedSheet[] = [];
