@@ -93,5 +93,8 @@ export async function openSqliteDatabase(path: string, now: () => number): Promi
   const writer = kyselyOnSqlite(connection);
   await migrateOrClose(writer, 'sqlite', () => copySqlite(connection, `${path}.before-upgrade-${now()}`));
   fixQueryPlans(connection);
-  return new Database('sqlite', path === IN_MEMORY ? writer : kyselyOnSqlite(openSqlite(path)), writer, now);
+  const reader = path === IN_MEMORY ? writer : kyselyOnSqlite(openSqlite(path));
+  // Kysely closes only a connection that it has used, and the log is folded into the file when the last one closes.
+  await sql`select 1`.execute(reader);
+  return new Database('sqlite', reader, writer, now);
 }

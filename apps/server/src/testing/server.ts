@@ -6,6 +6,10 @@ import { emptyStorage } from './empty-storage';
 
 export { POSTGRES_URL } from './empty-storage';
 
+/** Tests fill the disk and bounce mail on purpose. */
+const logUnexpected = (during: string, error: unknown) =>
+  /disk is full|No such mailbox/.test(String(error)) || console.error(during, error);
+
 export interface TestServer extends RunningServer {
   /** Set to hold the server's time still at an instant. It is let go after each test. */
   frozenAt: number | null;
@@ -24,7 +28,7 @@ export function useServer(overrides: () => Environment | Promise<Environment> = 
     discard = storage.discard;
     const settings = readSettings({ ...storage.settings, ...(await overrides()) });
     const opened = await openStorage(settings, () => server.frozenAt ?? Date.now());
-    Object.assign(server, await startServer(settings, opened, { logError: console.error }));
+    Object.assign(server, await startServer(settings, opened, { logError: logUnexpected }));
   });
   afterEach(() => void (server.frozenAt = null));
   afterAll(async () => {
