@@ -1,6 +1,7 @@
 import { DAY_MS, type Account, type Role } from '@fleet/domain';
 import type { BusinessRow } from '../business/tables';
 import type { Connection, Database } from '../db/database';
+import { prepared } from '../db/prepared';
 import { hashToken, randomToken } from '../storage/secrets';
 
 /** A session ends after this long without use. */
@@ -41,17 +42,20 @@ export async function endSessionsOf(db: Connection, uid: string): Promise<void> 
   await db.deleteFrom('sessions').where('uid', '=', uid).execute();
 }
 
-export async function findCaller(database: Database, token: string): Promise<Caller | null> {
-  const tokenHash = hashToken(token);
-  const row = await database.reader
+const findSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.uid', 'sessions.uid')
     .leftJoin('members', 'members.uid', 'sessions.uid')
     .leftJoin('businesses', 'businesses.id', 'members.businessId')
     .select(['sessions.uid', 'sessions.expiresAt', 'users.email', 'members.role'])
     .selectAll('businesses')
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+    .where('tokenHash', '=', tokenHash),
+);
+
+export async function findCaller(database: Database, token: string): Promise<Caller | null> {
+  const tokenHash = hashToken(token);
+  const [row] = await findSession(database.reader, { tokenHash });
   const now = database.now();
   if (!row || row.expiresAt <= now) return null;
 

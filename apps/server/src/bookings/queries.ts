@@ -11,10 +11,12 @@ import {
   type InvoiceStatus,
   type Period,
 } from '@fleet/domain';
-import { sql, type SqlBool } from 'kysely';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { resolveClient } from '../clients/queries';
 import { readInBatches } from '../db/batches';
 import { readFeed } from '../db/paging';
+import { prepared } from '../db/prepared';
+import type { Tables } from '../db/schema';
 import type { Scope } from '../db/scope';
 import { notFound } from '../errors';
 import type { BookingRow } from './tables';
@@ -25,22 +27,36 @@ export const periodOfRow = ({ startAt, endAt }: Pick<BookingRow, 'startAt' | 'en
 });
 
 // The bound on the start lets an index find them without reading all that came before.
-const endingAfter = (scope: Scope, instant: number) =>
-  sql<SqlBool>`bookings."startAt" > ${instant - scope.business.longestBookingMs} and bookings."endAt" > ${instant}`;
+const earliestStart = (scope: Scope, endsAfter: number) => endsAfter - scope.business.longestBookingMs;
+
+const endingAfter = (instant: number, earliest: number) =>
+  sql<SqlBool>`bookings."startAt" > ${earliest} and bookings."endAt" > ${instant}`;
 
 /** The condition that a booking overlaps a period. */
 export const overlapping = (scope: Scope, { start, end }: Period) =>
-  sql<SqlBool>`${endingAfter(scope, start)} and bookings."startAt" < ${end}`;
+  sql<SqlBool>`${endingAfter(start, earliestStart(scope, start))} and bookings."startAt" < ${end}`;
+
+const holding = prepared(
+  (db, given: { businessId: string; vehicleId: string; earliestStart: number; start: number; end: number }) =>
+    db
+      .selectFrom('bookings')
+      .select(['id', 'startAt', 'endAt', 'conflictsWith'])
+      .where('businessId', '=', given.businessId)
+      .where('vehicleId', '=', given.vehicleId)
+      .where(endingAfter(given.start, given.earliestStart))
+      .where('startAt', '<', given.end)
+      .where('status', '!=', 'cancelled'),
+);
 
 /** A vehicle's uncancelled bookings that overlap a period. */
-export const bookingsHolding = (scope: Scope, vehicleId: string, period: Period) =>
-  scope
-    .from('bookings')
-    .select(['id', 'startAt', 'endAt', 'conflictsWith'])
-    .where('vehicleId', '=', vehicleId)
-    .where(overlapping(scope, period))
-    .where('status', '!=', 'cancelled')
-    .execute();
+export const bookingsHolding = (scope: Scope, vehicleId: string, { start, end }: Period) =>
+  holding(scope.unscoped, {
+    businessId: scope.business.id,
+    vehicleId,
+    earliestStart: earliestStart(scope, start),
+    start,
+    end,
+  });
 
 // Spelt out as in the partial index that holds these few bookings, or SQLite would not use it.
 const IS_UNFINISHED = sql<SqlBool>`bookings.status in (${sql.join(UNFINISHED_STATUSES.map((status) => sql.lit(status)))})`;
@@ -53,9 +69,8 @@ interface ShownRow extends BookingRow {
 }
 
 // Left joins keep the bookings as the table that drives the query.
-const shownBookings = (scope: Scope) =>
-  scope
-    .from('bookings')
+const shown = (bookings: SelectQueryBuilder<Tables, 'bookings', object>) =>
+  bookings
     .leftJoin('clients', (join) =>
       join.on(
         sql<SqlBool>`clients."businessId" = bookings."businessId" and clients.id = bookings."clientId"`,
@@ -103,15 +118,21 @@ const presentBooking = (row: ShownRow): Booking => ({
 
 export async function readBookings(scope: Scope, ids: readonly string[]): Promise<Booking[]> {
   const rows = await readInBatches(ids, (batch) =>
-    shownBookings(scope).where('bookings.id', 'in', batch).execute(),
+    shown(scope.from('bookings')).where('bookings.id', 'in', batch).execute(),
   );
   return rows.sort((a, b) => a.startAt - b.startAt).map(presentBooking);
 }
 
+const findShown = prepared((db, { businessId, id }: { businessId: string; id: string }) =>
+  shown(db.selectFrom('bookings'))
+    .where('bookings.businessId', '=', businessId)
+    .where('bookings.id', '=', id),
+);
+
 export async function readBooking(scope: Scope, id: string): Promise<Booking> {
-  const [booking] = await readBookings(scope, [id]);
-  if (!booking) throw notFound('booking');
-  return booking;
+  const [row] = await findShown(scope.unscoped, { businessId: scope.business.id, id });
+  if (!row) throw notFound('booking');
+  return presentBooking(row);
 }
 
 export async function listBookings(scope: Scope, query: BookingQuery): Promise<Feed<Booking>> {
@@ -121,10 +142,10 @@ export async function listBookings(scope: Scope, query: BookingQuery): Promise<F
 
   return readFeed(scope, query, {
     feed: 'bookings',
-    all: () => shownBookings(scope),
+    all: () => shown(scope.from('bookings')),
     filter: (all) => {
       let found = all;
-      if (from) found = found.where(endingAfter(scope, Date.parse(from)));
+      if (from) found = found.where(endingAfter(Date.parse(from), earliestStart(scope, Date.parse(from))));
       if (to) found = found.where('startAt', '<', Date.parse(to));
       if (client) found = found.where('bookings.clientId', '=', client.id);
       if (vehicleId) found = found.where('vehicleId', '=', vehicleId);

@@ -2,11 +2,21 @@ import { sql, type Kysely } from 'kysely';
 import { notFound } from '../errors';
 import { migrate, type Engine } from './migrate';
 import { kyselyOnPostgres } from './postgres';
+import { prepared } from './prepared';
 import type { Tables } from './schema';
 import { Scope, Write, type Actor } from './scope';
 import { copySqlite, fixQueryPlans, IN_MEMORY, kyselyOnSqlite, openSqlite } from './sqlite';
 
 export type Connection = Kysely<Tables>;
+
+const setClock = prepared(
+  (db, { businessId, least, step }: { businessId: string; least: number; step: number }) =>
+    db
+      .updateTable('businesses')
+      .set({ clock: sql`case when clock < ${least} then ${least} else clock + ${step} end` })
+      .where('id', '=', businessId)
+      .returningAll(),
+);
 
 /** Advancing the business's clock locks it against every other writer, and gives the `updatedAt` of all that changes. */
 export async function lockBusiness(
@@ -15,12 +25,11 @@ export async function lockBusiness(
   now: number,
   { actor = null, isUnseen = false }: { actor?: Actor | null; isUnseen?: boolean } = {},
 ): Promise<Write> {
-  const business = await transaction
-    .updateTable('businesses')
-    .set({ clock: isUnseen ? sql`clock` : sql`case when clock < ${now} then ${now} else clock + 1 end` })
-    .where('id', '=', businessId)
-    .returningAll()
-    .executeTakeFirst();
+  const [business] = await setClock(transaction, {
+    businessId,
+    least: isUnseen ? 0 : now,
+    step: isUnseen ? 0 : 1,
+  });
   if (!business) throw notFound('business');
   return new Write(transaction, business, now, actor);
 }

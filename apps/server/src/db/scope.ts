@@ -14,6 +14,7 @@ import type { BusinessRow } from '../business/tables';
 import { notFound } from '../errors';
 import { inBatches, readInBatches } from './batches';
 import type { Scoped, Unscoped } from './columns';
+import { prepared } from './prepared';
 import type { RecordTable, ScopedTable, Tables } from './schema';
 
 export interface Actor {
@@ -30,6 +31,12 @@ type AnyScoped = Record<string, Scoped & Record<string, unknown>>;
 
 const singular = (table: string) =>
   table.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`).replace(/s$/, '');
+
+const finderFor = (table: RecordTable) =>
+  prepared((db, { businessId, id }: { businessId: string; id: string }) =>
+    db.selectFrom(table).selectAll().where('businessId', '=', businessId).where('id', '=', id),
+  );
+const finders = new Map<RecordTable, ReturnType<typeof finderFor>>();
 
 /** Reads one business's rows. Queries start here, so that none can forget whose rows it reads. */
 export class Scope {
@@ -56,7 +63,9 @@ export class Scope {
   }
 
   async find<Name extends RecordTable>(table: Name, id: string): Promise<Row<Name> | undefined> {
-    return (await this.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst()) as never;
+    const finder = finders.get(table) ?? finderFor(table);
+    finders.set(table, finder);
+    return (await finder(this.unscoped, { businessId: this.business.id, id }))[0] as never;
   }
 
   async get<Name extends RecordTable>(table: Name, id: string): Promise<Row<Name>> {

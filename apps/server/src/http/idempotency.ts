@@ -1,10 +1,23 @@
 import type { FastifyRequest } from 'fastify';
 import type { Connection } from '../db/database';
+import { prepared } from '../db/prepared';
+import type { Tables } from '../db/schema';
 import { forbiddenByRule, invalid } from '../errors';
 import type { Services } from '../services';
 import { hashToken } from '../storage/secrets';
 
 const MOST_KEY_LENGTH = 255;
+
+const findKey = prepared((db, { uid, keyHash }: { uid: string; keyHash: string }) =>
+  db
+    .selectFrom('idempotencyKeys')
+    .select(['requestHash', 'receipt'])
+    .where('uid', '=', uid)
+    .where('keyHash', '=', keyHash),
+);
+const storeKey = prepared((db, row: Tables['idempotencyKeys']) =>
+  db.insertInto('idempotencyKeys').values(row),
+);
 
 /** A write's `Idempotency-Key`. What is remembered is its receipt: ids and counts, never details. */
 export class Repeatable {
@@ -25,12 +38,7 @@ export class Repeatable {
 
   async recall<Receipt>(db: Connection): Promise<{ receipt: Receipt } | null> {
     if (!this.keyHash) return null;
-    const earlier = await db
-      .selectFrom('idempotencyKeys')
-      .select(['requestHash', 'receipt'])
-      .where('uid', '=', this.uid)
-      .where('keyHash', '=', this.keyHash)
-      .executeTakeFirst();
+    const [earlier] = await findKey(db, { uid: this.uid, keyHash: this.keyHash });
     if (earlier && earlier.requestHash !== this.requestHash) {
       throw forbiddenByRule('key_reused', 'This Idempotency-Key was already used for another request.');
     }
@@ -51,7 +59,7 @@ export class Repeatable {
         receipt: JSON.stringify({ receipt }),
         createdAt: this.services.database.now(),
       };
-      await transaction.insertInto('idempotencyKeys').values(row).execute();
+      await storeKey(transaction, row);
     }
     return receipt;
   }
