@@ -8,8 +8,6 @@ import {
 import type { Format } from '@/hooks/useFormat';
 import type { Tone } from '@/theme/tones';
 
-export { counted, formatCount } from '@fleet/domain';
-
 export const joined = (parts: readonly (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 

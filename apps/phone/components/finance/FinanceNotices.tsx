@@ -1,8 +1,7 @@
-import type { Finance } from '@fleet/domain';
+import { counted, type Finance } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { Notice } from '../kit/Notice';
-import { counted } from '../clients/wording';
 
 /** Why the figures below may not be the last word. */
 export function FinanceNotices({ finance, outdated }: { finance: Finance; outdated: boolean }) {

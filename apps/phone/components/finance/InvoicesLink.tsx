@@ -1,9 +1,8 @@
-import type { InvoiceSummary } from '@fleet/domain';
+import { counted, type InvoiceSummary } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useFormat } from '@/hooks/useFormat';
 import { SettingsGroup } from '../kit/SettingsGroup';
 import { SettingsRow } from '../kit/SettingsRow';
-import { counted } from '../clients/wording';
 
 export function InvoicesLink({ unpaid }: { unpaid?: InvoiceSummary['issued'] }) {
   const { navigate } = useNavigation();

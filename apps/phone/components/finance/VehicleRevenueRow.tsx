@@ -1,11 +1,10 @@
-import type { Finance } from '@fleet/domain';
+import { counted, type Finance } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { Card } from '../kit/Card';
 import { Text } from '../kit/Text';
-import { counted } from '../clients/wording';
 
 export const VehicleRevenueRow = memo(function VehicleRevenueRow({
   row,

@@ -1,4 +1,4 @@
-import { counted } from '@/components/clients/wording';
+import { counted } from '@fleet/domain';
 import { useDialogs } from '@/components/kit/useDialogs';
 import { useOnline } from '@/hooks/useOnline';
 import { JOIN_RULE } from './wording';

@@ -1,5 +1,4 @@
-import type { SyncProgress, SyncRunSummary } from '@fleet/domain';
-import { formatCount } from '@/components/clients/wording';
+import { formatCount, type SyncProgress, type SyncRunSummary } from '@fleet/domain';
 
 /** Rentals that could not be imported, as opposed to those with nothing new. */
 export const problemsOf = (run: SyncRunSummary) => run.skipped - run.unchanged;

@@ -8,7 +8,7 @@ import {
   type ListingPlace,
   type SearchClue,
 } from '@fleet/domain';
-import { GramIndex, hasSlot, keepSlots, type SlotSet } from './gram-index';
+import { GramIndex, hasSlot, keepSlots, slotsIn, type SlotSet } from './gram-index';
 
 export interface Place {
   rank: number;
@@ -19,6 +19,7 @@ export interface Place {
 const MOST_MOVES = 100;
 /** A search that has filled its page stops counting after this many matches. */
 const MOST_COUNTED = 200;
+const MOST_SORTED = 100;
 
 /** Clients' listings, kept in each order and searched without reading those that cannot match. */
 export class ListingIndex<Entry extends ClientListing> {
@@ -70,21 +71,19 @@ export class ListingIndex<Entry extends ClientListing> {
     { after, most = Infinity }: { after?: Place; most?: number } = {},
   ) {
     const { q = '', sort = 'name' } = search;
-    const order = this.order(sort);
     const rankOf = listingRanker(search, today);
-    const resumeAt = after ? this.firstAfter(sort, after.entry) : 0;
+    const isPastCursor = (rank: number, entry: Entry) =>
+      !after || (rank - after.rank || CLIENT_ORDER[sort](entry, after.entry)) > 0;
     const matches: Place[] = [];
     let total = 0;
 
     for (const [rank, clues] of cluesByRank(q).entries()) {
       const candidates = this.candidates(clues);
-      if (!candidates.some(Boolean)) continue;
-      const from = !after || rank > after.rank ? 0 : rank === after.rank ? resumeAt : order.length;
-      for (let index = 0; index < order.length; index++) {
-        const slot = order[index] ?? 0;
+      for (const slot of this.inOrder(candidates, sort)) {
         if (!hasSlot(candidates, slot) || rankOf(this.at(slot)) !== rank) continue;
         total += 1;
-        if (index >= from && matches.length < most) matches.push({ rank, entry: this.at(slot) });
+        if (matches.length < most && isPastCursor(rank, this.at(slot)))
+          matches.push({ rank, entry: this.at(slot) });
         if (q && matches.length === most && total > MOST_COUNTED) return { matches };
       }
     }
@@ -102,13 +101,24 @@ export class ListingIndex<Entry extends ClientListing> {
       .reduce((either, set) => either.map((slots, at) => slots | (set[at] ?? 0)));
   }
 
+  /** Holds at least the candidates. Sorting a few is quicker than looking for them among all. */
+  private inOrder(candidates: SlotSet, sort: ClientSort): number[] {
+    const few = slotsIn(candidates, MOST_SORTED)?.filter(
+      (slot) => this.slotById.get(this.bySlot[slot]?.id ?? '') === slot,
+    );
+    return few ? this.sorted(few, sort) : this.order(sort);
+  }
+
+  private sorted(slots: number[], sort: ClientSort): number[] {
+    return slots.sort((a, b) => CLIENT_ORDER[sort](this.at(a), this.at(b)));
+  }
+
   private at(slot: number): Entry {
     return this.bySlot[slot] as Entry;
   }
 
   private order(sort: ClientSort): number[] {
-    const compare = (a: number, b: number) => CLIENT_ORDER[sort](this.at(a), this.at(b));
-    const order = this.orders.get(sort) ?? [...this.slotById.values()].sort(compare);
+    const order = this.orders.get(sort) ?? this.sorted([...this.slotById.values()], sort);
     this.orders.set(sort, order);
     return order;
   }

@@ -1,6 +1,5 @@
-import { HOUR_MS, periodOf, toIso, type Booking, type Period } from '@fleet/domain';
+import { counted, HOUR_MS, periodOf, toIso, type Booking, type Period } from '@fleet/domain';
 import { View } from 'react-native';
-import { counted } from '@/components/clients/wording';
 import { Text } from '@/components/kit/Text';
 import { useFormat } from '@/hooks/useFormat';
 

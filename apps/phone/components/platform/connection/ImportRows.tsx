@@ -1,6 +1,5 @@
-import type { SyncRunSummary } from '@fleet/domain';
+import { counted, type SyncRunSummary } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
-import { counted } from '@/components/clients/wording';
 import { SettingsGroup } from '@/components/kit/SettingsGroup';
 import { SettingsRow } from '@/components/kit/SettingsRow';
 import { usePlatformStatus } from '@/hooks/usePlatformStatus';

@@ -1,6 +1,5 @@
-import type { SyncProgress } from '@fleet/domain';
+import { counted, formatCount, type SyncProgress } from '@fleet/domain';
 import { View } from 'react-native';
-import { counted, formatCount } from '@/components/clients/wording';
 import { Text } from '@/components/kit/Text';
 import { timeLeft } from '../wording';
 

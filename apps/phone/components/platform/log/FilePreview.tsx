@@ -1,6 +1,5 @@
-import { KNOWN_PLATFORMS, OTHER_PLATFORM, platformName, type RentalImport } from '@fleet/domain';
+import { counted, KNOWN_PLATFORMS, OTHER_PLATFORM, platformName, type RentalImport } from '@fleet/domain';
 import { View } from 'react-native';
-import { counted } from '@/components/clients/wording';
 import type { TableFile } from '@/components/files/useTableFile';
 import { Button } from '@/components/kit/Button';
 import { Card } from '@/components/kit/Card';

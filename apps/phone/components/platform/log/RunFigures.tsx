@@ -1,7 +1,6 @@
-import type { SyncRunSummary } from '@fleet/domain';
+import { counted, type SyncRunSummary } from '@fleet/domain';
 import { View } from 'react-native';
 import { CONFLICT_ICON } from '@/components/bookings/status-looks';
-import { counted } from '@/components/clients/wording';
 import { Badge } from '@/components/kit/Badge';
 import { Columns } from '@/components/kit/Columns';
 import { Notice } from '@/components/kit/Notice';

@@ -1,7 +1,6 @@
-import type { Twin, TwinsJoined } from '@fleet/domain';
+import { counted, type Twin, type TwinsJoined } from '@fleet/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { counted } from '@/components/clients/wording';
 import { Button } from '@/components/kit/Button';
 import { Chip } from '@/components/kit/Chip';
 import { List } from '@/components/kit/List';

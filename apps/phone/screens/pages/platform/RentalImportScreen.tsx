@@ -1,6 +1,5 @@
-import type { RentalImport } from '@fleet/domain';
+import { counted, type RentalImport } from '@fleet/domain';
 import { useEffect } from 'react';
-import { counted } from '@/components/clients/wording';
 import { FileSteps } from '@/components/files/FileSteps';
 import { useTableFile } from '@/components/files/useTableFile';
 import { Button } from '@/components/kit/Button';

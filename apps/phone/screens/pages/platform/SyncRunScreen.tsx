@@ -1,6 +1,5 @@
-import { RENTAL_OUTCOMES, type RentalOutcome, type SyncRun } from '@fleet/domain';
+import { counted, RENTAL_OUTCOMES, type RentalOutcome, type SyncRun } from '@fleet/domain';
 import { useMemo, useState } from 'react';
-import { counted } from '@/components/clients/wording';
 import { Button } from '@/components/kit/Button';
 import { ChipRow } from '@/components/kit/ChipRow';
 import { List } from '@/components/kit/List';
