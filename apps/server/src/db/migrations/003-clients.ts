@@ -11,6 +11,8 @@ export const createClients = [
     "spentCents" bigint not null, "spentExVatCents" bigint not null, "upcomingCents" bigint not null,
     "paidCents" bigint not null, "owedCents" bigint not null, ${RECORD_KEY})`,
   feedIndex('clients'),
+  // What a booking shows of its client, so that a month of them reads no client's whole row.
+  index('clients', 'shown', ['id', 'firstName', 'lastName']),
   `${index('clients', 'marked', ['licenceKey', 'phoneKey', 'emailKey'])} where "doNotRent" is not null`,
   `${index('clients', 'merged', ['mergedIntoId'])} where "mergedIntoId" is not null`,
   ...externalIdTable('clientExternalIds', 'clients'),

@@ -42,6 +42,7 @@ export const createRentals = [
     "exVatCents" bigint not null, "vatCents" bigint not null, status text not null, "wasPaid" integer not null,
     ${RECORD_KEY}, ${refers('bookingId', 'bookings')}, ${refers('clientId', 'clients')})`,
   feedIndex('invoices'),
+  index('invoices', 'shown', ['id', 'number', 'status']),
   uniqueIndex('invoices', 'number', ['year', 'sequence']),
   index('invoices', 'booking', ['bookingId']),
   index('invoices', 'client', ['clientId', 'year', 'sequence']),
