@@ -8,6 +8,9 @@ jest.mock('expo-notifications/build/NotificationScheduler', () => ({
   __esModule: true,
   default: mockScheduler,
 }));
+// jest-expo does not provide these native modules, which only Android has.
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => true }));
 
 test('expo-notifications loads in Expo Go, and takes both kinds of trigger', async () => {
