@@ -73,7 +73,7 @@ const steps = {
     whenChanged({
       inputs: ['package-lock.json', 'apps/phone', 'packages/domain'],
       stamp: 'dist/.web-stamp',
-      message: 'Building the web app. The first time takes about a minute.',
+      message: 'Building the web app. The first time takes a minute or two.',
       make: () => {
         // Expo exports only inside its own project.
         run('npx expo export --platform web --output-dir dist/web', { cwd: 'apps/phone' });
